@@ -1,0 +1,62 @@
+const layer = (name, message) => ({group: [`**/${name}/**`], message});
+
+const developmentCode = ['dev', 'test'].map(name =>
+  layer(name, 'Production code must not import dev/ or test/.'),
+);
+const nativeAdapters = {
+  group: ['**/services/native/**', '../native/**', './native/**'],
+  message: 'Only entry points import services/native.',
+};
+const components = layer(
+  'components',
+  'Imports point one way: components -> services -> models.',
+);
+const services = {
+  group: ['**/services/**'],
+  message: 'Models import only types from services/api/schema.generated.',
+  allowTypeImports: true,
+};
+const allIcons = {
+  name: 'lucide-react-native',
+  message: 'Import lucide-react-native/icons/<name>; the root adds 1.9 MB.',
+  allowTypeImports: true,
+};
+
+const restrictImports = (files, patterns) => ({
+  files,
+  excludedFiles: ['*.test.ts', '*.test.tsx'],
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {paths: [allIcons], patterns: [...developmentCode, ...patterns]},
+    ],
+  },
+});
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['build/', 'dist/', 'server/', '*.generated.ts'],
+  rules: {
+    'no-void': ['error', {allowAsStatement: true}],
+    'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: {'@typescript-eslint/no-explicit-any': 'error'},
+    },
+    {
+      // Binary protocols are written with bit operators.
+      files: ['services/welding-unit/**', 'test/**'],
+      rules: {'no-bitwise': 'off'},
+    },
+    restrictImports(['index.js'], []),
+    restrictImports(
+      ['App.tsx', '{components,navigation,stylesheets,translation}/**'],
+      [nativeAdapters],
+    ),
+    restrictImports(['services/**'], [nativeAdapters, components]),
+    restrictImports(['models/**'], [components, services]),
+  ],
+};

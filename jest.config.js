@@ -1,0 +1,24 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'kdbush',
+  'lucide-react-native',
+  'standard-navigation',
+  'supercluster',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/build/'],
+  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+  testTimeout: 30000,
+};
