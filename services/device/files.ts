@@ -11,6 +11,8 @@ export type FileRef = {
 export interface FileStore {
   /** Moves a camera capture into app storage and returns its size in bytes. */
   importFile(temporaryUri: string, destination: FileRef): Promise<number>;
+  /** Replaces `destination`. Rejects if `source` does not exist. */
+  moveFile(source: FileRef, destination: FileRef): Promise<void>;
   writeText(destination: FileRef, text: string): Promise<void>;
   /** Returns a URI for `<Image>`, or null if the file does not exist. */
   getUri(file: FileRef): Promise<string | null>;
