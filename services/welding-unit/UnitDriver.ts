@@ -1,0 +1,224 @@
+import {createStore} from 'zustand/vanilla';
+
+import type {UnitIdentity, UnitStatus} from '../../models/weldingUnit';
+import type {BluetoothState} from '../device/bluetooth';
+import type {CancelTimer} from '../device/clock';
+import type {Device} from '../device/Device';
+import type {Unsubscribe} from '../device/subscription';
+import {readPairedUnit, writePairedUnit} from './pairedUnitStorage';
+import {SERVICE_UUID} from './profile';
+import {UnitLink, UnitLinkError} from './UnitLink';
+import type {LinkFailure} from './UnitLink';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+export const SUPERVISION_INTERVAL_MS = 2000;
+
+export type UnitConnection =
+  | {phase: 'disconnected'}
+  | {phase: 'connecting' | 'reconnecting'}
+  | {phase: 'error'; reason: 'unreachable' | 'incompatible'}
+  | {phase: 'connected'; link: UnitLink; serial: string; status: UnitStatus};
+
+export type UnitState = {
+  /** Null until the driver is acquired and the system has answered. */
+  bluetooth: BluetoothState | null;
+  /** The unit that `connection` refers to, initially the last one used. */
+  unit: UnitIdentity | null;
+  connection: UnitConnection;
+};
+
+type DriverDevice = Pick<
+  Device,
+  'appLifecycle' | 'bluetooth' | 'clock' | 'crashReporter' | 'storage'
+>;
+
+/** Keeps the connection to one welding unit, and restores it when it drops. */
+export class UnitDriver {
+  readonly store = createStore<UnitState>(() => ({
+    bluetooth: null,
+    unit: null,
+    connection: {phase: 'disconnected'},
+  }));
+
+  private readonly device: DriverDevice;
+  private referenceCount = 0;
+  private subscriptions: Unsubscribe[] = [];
+  private cancelSupervision: CancelTimer | null = null;
+  private link: UnitLink | null = null;
+  /** Identifies the connection attempt in flight; others are obsolete. */
+  private activeAttempt: symbol | null = null;
+
+  constructor(device: DriverDevice) {
+    this.device = device;
+  }
+
+  /**
+   * Connects to the last unit and keeps reconnecting until every caller has
+   * released the driver. Bluetooth is untouched before the first call, because
+   * iOS shows its permission prompt on first use.
+   */
+  acquire(): Unsubscribe {
+    if (this.referenceCount++ === 0) {
+      this.startSupervision();
+    }
+    return () => {
+      if (--this.referenceCount === 0) {
+        this.subscriptions.forEach(unsubscribe => unsubscribe());
+        this.cancelSupervision?.();
+      }
+    };
+  }
+
+  /** Resolves when the attempt has ended; its outcome is in `store`. */
+  async connect(unit: UnitIdentity): Promise<void> {
+    this.closeLink();
+    this.store.setState({unit, connection: {phase: 'connecting'}});
+    await this.attemptConnection(unit);
+  }
+
+  /** The unit stays remembered, but is not reconnected automatically. */
+  disconnect(): void {
+    this.closeLink();
+    this.store.setState({connection: {phase: 'disconnected'}});
+  }
+
+  private startSupervision(): void {
+    this.subscriptions = [
+      this.device.bluetooth.watchState(bluetooth => {
+        this.store.setState({bluetooth});
+        if (bluetooth !== 'on' && this.link) {
+          this.handleLinkLoss('link_lost');
+        }
+        this.supervise();
+      }),
+      this.device.appLifecycle.watchForeground(isForeground => {
+        if (isForeground) {
+          this.supervise();
+        }
+      }),
+    ];
+    void this.restorePairedUnit();
+  }
+
+  private async restorePairedUnit(): Promise<void> {
+    try {
+      const unit = await readPairedUnit(this.device.storage);
+      if (unit && !this.store.getState().unit) {
+        this.store.setState({unit, connection: {phase: 'reconnecting'}});
+        this.supervise();
+      }
+    } catch {
+      this.device.crashReporter.reportFailure('storage', 'paired_unit_read');
+    }
+  }
+
+  /** Polling the status covers a lost notification and detects a silent unit. */
+  private supervise(): void {
+    this.cancelSupervision?.();
+    if (this.referenceCount === 0) {
+      return;
+    }
+    this.cancelSupervision = this.device.clock.setTimer(
+      () => this.supervise(),
+      SUPERVISION_INTERVAL_MS,
+    );
+    const {bluetooth, unit, connection} = this.store.getState();
+    if (connection.phase === 'connected') {
+      connection.link.readStatus().then(
+        status => this.updateStatus(status),
+        // The link reports its own loss through `onLost`.
+        () => {},
+      );
+    } else if (
+      connection.phase === 'reconnecting' &&
+      bluetooth === 'on' &&
+      unit &&
+      !this.activeAttempt
+    ) {
+      void this.attemptConnection(unit);
+    }
+  }
+
+  private async attemptConnection(unit: UnitIdentity): Promise<void> {
+    const attempt = Symbol();
+    this.activeAttempt = attempt;
+    try {
+      const connection = await this.device.bluetooth.connect(
+        unit.peripheralId,
+        SERVICE_UUID,
+        CONNECT_TIMEOUT_MS,
+      );
+      if (this.activeAttempt !== attempt) {
+        await connection.disconnect();
+        return;
+      }
+      const link = new UnitLink(connection, this.device.clock, {
+        onStatus: status => this.updateStatus(status),
+        onLost: failure => this.handleLinkLoss(failure),
+      });
+      this.link = link;
+      const serial = await link.readSerial();
+      const status = await link.readStatus();
+      if (this.activeAttempt === attempt) {
+        this.activeAttempt = null;
+        this.store.setState({
+          unit: {...unit, serial},
+          connection: {phase: 'connected', link, serial, status},
+        });
+        await this.rememberUnit(unit, serial);
+      }
+    } catch (error) {
+      if (this.activeAttempt === attempt) {
+        this.handleConnectionFailure(error);
+      }
+    }
+  }
+
+  private handleConnectionFailure(error: unknown): void {
+    this.closeLink();
+    const isIncompatible =
+      error instanceof UnitLinkError && error.code === 'incompatible';
+    const {phase} = this.store.getState().connection;
+    if (isIncompatible || phase === 'connecting') {
+      const reason = isIncompatible ? 'incompatible' : 'unreachable';
+      this.device.crashReporter.reportFailure('bluetooth', reason);
+      this.store.setState({connection: {phase: 'error', reason}});
+    }
+  }
+
+  private async rememberUnit(
+    {peripheralId, name}: UnitIdentity,
+    serial: string,
+  ): Promise<void> {
+    const {clock, crashReporter, storage} = this.device;
+    const lastConnectedAt = new Date(clock.getTimeMs()).toISOString();
+    try {
+      const pairedUnit = {peripheralId, name, serial, lastConnectedAt};
+      await writePairedUnit(storage, pairedUnit);
+    } catch {
+      crashReporter.reportFailure('storage', 'paired_unit_write');
+    }
+  }
+
+  private updateStatus(status: UnitStatus): void {
+    const {connection} = this.store.getState();
+    if (connection.phase === 'connected') {
+      this.store.setState({connection: {...connection, status}});
+    }
+  }
+
+  /** A loss during the handshake rejects the attempt, and is handled there. */
+  private handleLinkLoss(failure: LinkFailure): void {
+    if (this.store.getState().connection.phase === 'connected') {
+      this.closeLink();
+      this.device.crashReporter.reportFailure('bluetooth', failure);
+      this.store.setState({connection: {phase: 'reconnecting'}});
+    }
+  }
+
+  private closeLink(): void {
+    this.activeAttempt = null;
+    this.link?.close();
+    this.link = null;
+  }
+}
