@@ -32,6 +32,14 @@ export function createFakeFileStore() {
     async writeText(destination, text) {
       writeFile(destination, text, text.length);
     },
+    async moveFile(source, destination) {
+      const content = contents.get(getPath(source));
+      if (content === undefined) {
+        throw new Error(`ENOENT: cannot read "${getPath(source)}"`);
+      }
+      contents.delete(getPath(source));
+      contents.set(getPath(destination), content);
+    },
     getUri: async file =>
       contents.has(getPath(file)) ? `${rootUri}/${getPath(file)}` : null,
     async deleteFile(file) {
