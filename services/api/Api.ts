@@ -1,0 +1,24 @@
+import type {Device} from '../device/Device';
+import type {ServerClock} from '../serverClock';
+import type {CredentialStore} from './authorizer';
+import type {AuthApi} from './endpoints/auth';
+import type {ProjectsApi} from './endpoints/projects';
+import type {UsersApi} from './endpoints/users';
+import type {WeldsApi} from './endpoints/welds';
+
+/** The server, as the app sees it. Every method rejects with an `ApiError`. */
+export type Api = {
+  auth: AuthApi;
+  projects: ProjectsApi;
+  users: UsersApi;
+  welds: WeldsApi;
+};
+
+export type ApiContext = {
+  credentials: CredentialStore;
+  device: Pick<Device, 'clock' | 'files' | 'fileTransfer'>;
+  getLanguage(): string;
+  serverClock: ServerClock;
+};
+
+export type CreateApi = (context: ApiContext) => Api;

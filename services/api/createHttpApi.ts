@@ -1,0 +1,18 @@
+import type {CreateApi} from './Api';
+import {createAuthApi} from './endpoints/auth';
+import {createProjectsApi} from './endpoints/projects';
+import {createUsersApi} from './endpoints/users';
+import {createWeldsApi} from './endpoints/welds';
+import {createHttpClient} from './httpClient';
+
+export function createHttpApi(baseUrl: string): CreateApi {
+  return context => {
+    const http = createHttpClient(baseUrl.replace(/\/$/, ''), context);
+    return {
+      auth: createAuthApi(http),
+      projects: createProjectsApi(http),
+      users: createUsersApi(http),
+      welds: createWeldsApi(http),
+    };
+  };
+}

@@ -1,0 +1,33 @@
+import {QueryCache, QueryClient} from '@tanstack/react-query';
+
+import {hasErrorCode, isTransientError} from '../api/ApiError';
+import {purgeProject} from './projects';
+import {getScopeProjectId} from './queryKeys';
+
+const STALE_TIME_MS = 10_000;
+const MAX_RETRY_COUNT = 1;
+
+export function createQueryClient(): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        const projectId = getScopeProjectId(query.queryKey);
+        if (projectId && hasErrorCode(error, 'not_a_member')) {
+          purgeProject(queryClient, projectId);
+        }
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        // The cache is the offline copy; `queryPersistence` bounds it.
+        gcTime: Infinity,
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) =>
+          failureCount < MAX_RETRY_COUNT && isTransientError(error),
+      },
+      // Offline, a form must show its error at once instead of waiting.
+      mutations: {networkMode: 'always', gcTime: 0},
+    },
+  });
+  return queryClient;
+}

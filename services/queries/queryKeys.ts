@@ -1,0 +1,26 @@
+/** Everything of a project starts with `projectScope`, so it is purged together. */
+export const queryKeys = {
+  projects: ['projects'] as const,
+  projectScopes: ['project'] as const,
+  projectScope: (projectId: string) => ['project', projectId] as const,
+  project: (projectId: string) => ['project', projectId, 'detail'] as const,
+  members: (projectId: string) => ['project', projectId, 'members'] as const,
+  /** The prefix of every paged weld list; append the filter. */
+  weldLists: (projectId: string) => ['project', projectId, 'welds'] as const,
+  weld: (projectId: string, weldId: string) =>
+    ['project', projectId, 'weld', weldId] as const,
+  /** The prefix of every paged component list; append the filter. */
+  componentLists: (projectId: string) =>
+    ['project', projectId, 'components'] as const,
+  pins: (projectId: string) => ['project', projectId, 'pins'] as const,
+  summary: (projectId: string) => ['project', projectId, 'summary'] as const,
+  statistics: (projectId: string) =>
+    ['project', projectId, 'statistics'] as const,
+};
+
+export function getScopeProjectId(queryKey: readonly unknown[]): string | null {
+  const [scope, projectId] = queryKey;
+  return scope === 'project' && typeof projectId === 'string'
+    ? projectId
+    : null;
+}

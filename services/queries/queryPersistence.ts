@@ -1,0 +1,163 @@
+import {
+  type InfiniteData,
+  partialMatchKey,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
+import {z} from 'zod';
+
+import type {Page, Weld} from '../../models/api';
+import type {CancelTimer} from '../device/clock';
+import type {Device} from '../device/Device';
+import type {Unsubscribe} from '../device/subscription';
+import {parseJson} from '../parseJson';
+import {createChunkedStorage} from './chunkedStorage';
+import {getScopeProjectId, queryKeys} from './queryKeys';
+
+const KEY_PREFIX = 'queries/';
+const FORMAT_VERSION = 1;
+export const WRITE_DELAY_MS = 1_000;
+export const MAX_PERSISTED_WELD_COUNT = 200;
+export const MAX_PERSISTED_QUERY_COUNT = 1_000;
+const MAX_PERSISTED_LENGTH = 24_000_000;
+
+const storedQuerySchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  queryKey: z.array(z.unknown()),
+  updatedAt: z.number(),
+  data: z.unknown(),
+});
+
+function keepNewestPages({pages, pageParams}: InfiniteData<Page<Weld>>) {
+  let weldCount = 0;
+  const keptPages = pages.filter(page => {
+    const isKept = weldCount < MAX_PERSISTED_WELD_COUNT;
+    weldCount += page.items.length;
+    return isKept;
+  });
+  return {pages: keptPages, pageParams: pageParams.slice(0, keptPages.length)};
+}
+
+function serializeQuery({queryKey, state}: Query): string {
+  const projectId = getScopeProjectId(queryKey);
+  const isWeldList =
+    projectId && partialMatchKey(queryKey, queryKeys.weldLists(projectId));
+  return JSON.stringify({
+    version: FORMAT_VERSION,
+    queryKey,
+    updatedAt: state.dataUpdatedAt,
+    // Every query under `weldLists` is an infinite query of weld pages.
+    data: isWeldList
+      ? keepNewestPages(state.data as InfiniteData<Page<Weld>>)
+      : state.data,
+  });
+}
+
+export interface QueryPersistence {
+  /** Loads the user's stored queries into the cache. Never rejects. */
+  restoreQueries(userId: string): Promise<void>;
+  /** Stores each changed query, unless it has `meta: {persist: false}`. */
+  watchQueries(userId: string): Unsubscribe;
+  /** Empties the cache and deletes the stored queries of all users. */
+  clearQueries(): Promise<void>;
+}
+
+export function createQueryPersistence(
+  queryClient: QueryClient,
+  device: Pick<Device, 'clock' | 'crashReporter' | 'storage'>,
+): QueryPersistence {
+  const queryCache = queryClient.getQueryCache();
+  const openStorage = (userId: string) =>
+    createChunkedStorage(device.storage, `${KEY_PREFIX}${userId}/`);
+
+  // One operation at a time, so that a write cannot outlive a sign-out.
+  let lastOperation = Promise.resolve();
+  function runInOrder(failureCode: string, operation: () => Promise<void>) {
+    lastOperation = lastOperation
+      .then(operation)
+      .catch(() => device.crashReporter.reportFailure('storage', failureCode));
+    return lastOperation;
+  }
+
+  async function readQueries(userId: string) {
+    const storage = openStorage(userId);
+    const entries = await Promise.all(
+      (
+        await storage.listNames()
+      ).map(async name => {
+        const text = await storage.readText(name).catch(() => null);
+        const query = parseJson(text, storedQuerySchema);
+        return {name, query, length: text?.length ?? 0};
+      }),
+    );
+    entries.sort(
+      (a, b) => (b.query?.updatedAt ?? 0) - (a.query?.updatedAt ?? 0),
+    );
+    let totalLength = 0;
+    for (const [index, {name, query, length}] of entries.entries()) {
+      totalLength += length;
+      const isWithinLimits =
+        index < MAX_PERSISTED_QUERY_COUNT &&
+        totalLength <= MAX_PERSISTED_LENGTH;
+      if (query && isWithinLimits) {
+        const {queryKey, data, updatedAt} = query;
+        queryClient.setQueryData(queryKey, data, {updatedAt});
+      } else {
+        await storage.removeText(name);
+      }
+    }
+    // The newest changes before a restart may not have been stored.
+    await queryClient.invalidateQueries({refetchType: 'none'});
+  }
+
+  function watchQueries(userId: string) {
+    const storage = openStorage(userId);
+    const changedHashes = new Set<string>();
+    let cancelWrite: CancelTimer | null = null;
+
+    function writeChanges() {
+      cancelWrite = null;
+      for (const hash of changedHashes) {
+        void runInOrder('cache_write', () => {
+          const query = queryCache.get(hash);
+          return query?.state.data === undefined
+            ? storage.removeText(hash)
+            : storage.writeText(hash, serializeQuery(query));
+        });
+      }
+      changedHashes.clear();
+    }
+
+    const unsubscribe = queryCache.subscribe(event => {
+      const hasChanged =
+        event.type === 'removed' ||
+        (event.type === 'updated' &&
+          ['success', 'setState'].includes(event.action.type));
+      if (hasChanged && event.query.meta?.persist !== false) {
+        changedHashes.add(event.query.queryHash);
+        cancelWrite ??= device.clock.setTimer(writeChanges, WRITE_DELAY_MS);
+      }
+    });
+    return () => {
+      unsubscribe();
+      cancelWrite?.();
+    };
+  }
+
+  return {
+    restoreQueries: userId =>
+      runInOrder('cache_read', () => readQueries(userId)),
+    watchQueries,
+    clearQueries() {
+      queryClient.clear();
+      return runInOrder('cache_clear', async () => {
+        // A restore that was still running has filled the cache again.
+        queryClient.clear();
+        const keys = await device.storage.getAllKeys();
+        for (const key of keys.filter(name => name.startsWith(KEY_PREFIX))) {
+          await device.storage.removeItem(key);
+        }
+      });
+    },
+  };
+}

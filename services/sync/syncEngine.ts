@@ -1,0 +1,168 @@
+import type {StoreApi} from 'zustand/vanilla';
+
+import {
+  type CapturedWeld,
+  getUnsentItems,
+  type QueueItem,
+} from '../../models/syncQueue';
+import type {Device} from '../device/Device';
+import type {FileRef} from '../device/files';
+import type {Unsubscribe} from '../device/subscription';
+import type {Network} from '../network';
+import {getQueuedPhotoFile} from './photoFiles';
+import {createQueue, type QueueState} from './queue';
+import {createQueueStorage} from './queueStorage';
+import {
+  createUploader,
+  type UploadActivity,
+  type UploaderOptions,
+} from './uploader';
+
+export interface SyncEngine {
+  store: StoreApi<QueueState>;
+  activity: StoreApi<UploadActivity>;
+  /** Reads the stored queue. Never rejects; failures appear in `store`. */
+  loadQueue(): Promise<void>;
+  /** Uploads whenever the phone is online, until the result is called. */
+  startSync(): Unsubscribe;
+  /** Durable once it resolves, and idempotent by `weld.id`. It takes over the photo files. */
+  enqueueWeld(weld: CapturedWeld): Promise<void>;
+  hasWeld(weldId: string): boolean;
+  /** Retries the record and the photos of a weld, rejected ones included. */
+  retry(weldId: string): void;
+  retryAll(): Promise<void>;
+  /** Opens the share sheet with the record as JSON and the photos. */
+  shareWeld(weldId: string): Promise<void>;
+  /** Deletes a weld and its photos from the phone. Confirm first. */
+  discard(weldId: string): Promise<void>;
+  discardAll(): Promise<void>;
+}
+
+export type SyncEngineOptions = Omit<UploaderOptions, 'device'> & {
+  userId: string;
+  network: Network;
+  device: UploaderOptions['device'] &
+    Pick<Device, 'appLifecycle' | 'shareSheet' | 'storage'>;
+};
+
+// A rejected photo repeats its record too, whose answer tells whether the
+// server still needs any photo.
+function isRetryable({entry, photo, upload}: QueueItem): boolean {
+  const hasRejectedPhoto = entry.photos.some(
+    other => other.upload.state === 'rejected',
+  );
+  return upload.state !== 'synced' || (!photo && hasRejectedPhoto);
+}
+
+export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
+  const {device, network, userId} = options;
+  const storage = createQueueStorage(device.storage, userId);
+  const queue = createQueue(storage, device);
+  const uploader = createUploader(queue, options);
+
+  async function loadQueue() {
+    await queue.loadEntries();
+    uploader.startUploads();
+  }
+
+  async function reloadUnreadableEntries() {
+    const {hasLoadFailed, unreadableIds} = queue.store.getState();
+    if (hasLoadFailed || unreadableIds.length > 0) {
+      await loadQueue();
+    }
+  }
+
+  function resumeUploads() {
+    uploader.setEnabled(network.getState().isOnline);
+    void reloadUnreadableEntries();
+  }
+
+  async function writeRecordFile(weldId: string): Promise<FileRef> {
+    const entry = queue.getEntry(weldId);
+    const text = entry
+      ? JSON.stringify(
+          {id: entry.id, projectName: entry.projectName, ...entry.input},
+          null,
+          2,
+        )
+      : await storage.readWeldText(weldId);
+    if (text === null) {
+      throw new Error(`Queue entry ${weldId} cannot be read from storage`);
+    }
+    const file: FileRef = {directory: 'cache', name: `weld-${weldId}.json`};
+    await device.files.writeText(file, text);
+    return file;
+  }
+
+  return {
+    store: queue.store,
+    activity: uploader.activity,
+    loadQueue,
+
+    startSync() {
+      const subscriptions = [
+        network.subscribe(resumeUploads),
+        device.appLifecycle.watchForeground(isForeground => {
+          if (isForeground) {
+            resumeUploads();
+          }
+        }),
+      ];
+      uploader.setEnabled(network.getState().isOnline);
+      return () => {
+        subscriptions.forEach(unsubscribe => unsubscribe());
+        uploader.setEnabled(false);
+      };
+    },
+
+    async enqueueWeld(weld) {
+      await queue.addWeld(weld);
+      uploader.startUploads();
+    },
+
+    hasWeld: weldId => queue.getEntry(weldId) !== undefined,
+
+    retry(weldId) {
+      uploader.resetUploads(
+        item => item.entry.id === weldId && isRetryable(item),
+      );
+    },
+
+    async retryAll() {
+      uploader.resetUploads(isRetryable);
+      await reloadUnreadableEntries();
+    },
+
+    async shareWeld(weldId) {
+      const sharedFiles = [await writeRecordFile(weldId)];
+      for (const photo of queue.getEntry(weldId)?.photos ?? []) {
+        const file = getQueuedPhotoFile(photo);
+        if (await device.files.getUri(file)) {
+          sharedFiles.push(file);
+        }
+      }
+      await device.shareSheet.shareFiles(sharedFiles);
+    },
+
+    discard: queue.discardEntry,
+
+    async discardAll() {
+      for (const weldId of await storage.listWeldIds()) {
+        await queue.discardEntry(weldId);
+      }
+    },
+  };
+}
+
+/** Counts records and photos. Unreadable entries belong to no known project. */
+export function countUnsentItems(
+  {entries, unreadableIds}: QueueState,
+  projectId?: string,
+): number {
+  return entries
+    .filter(({input}) => !projectId || input.projectId === projectId)
+    .reduce(
+      (count, entry) => count + getUnsentItems(entry).length,
+      projectId ? 0 : unreadableIds.length,
+    );
+}
