@@ -11,6 +11,7 @@ import type {CancelTimer} from '../device/clock';
 import type {Device} from '../device/Device';
 import type {Unsubscribe} from '../device/subscription';
 import {parseJson} from '../parseJson';
+import {createTaskQueue} from '../taskQueue';
 import {createChunkedStorage} from './chunkedStorage';
 import {getScopeProjectId, queryKeys} from './queryKeys';
 
@@ -71,12 +72,11 @@ export function createQueryPersistence(
     createChunkedStorage(device.storage, `${KEY_PREFIX}${userId}/`);
 
   // One operation at a time, so that a write cannot outlive a sign-out.
-  let lastOperation = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   function runInOrder(failureCode: string, operation: () => Promise<void>) {
-    lastOperation = lastOperation
-      .then(operation)
-      .catch(() => device.crashReporter.reportFailure('storage', failureCode));
-    return lastOperation;
+    return enqueueTask(operation).catch(() =>
+      device.crashReporter.reportFailure('storage', failureCode),
+    );
   }
 
   async function readQueries(userId: string) {

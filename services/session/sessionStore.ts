@@ -5,6 +5,7 @@ import type {SignInResult, User} from '../../models/api';
 import type {CredentialStore} from '../api/authorizer';
 import type {Device} from '../device/Device';
 import {parseJson} from '../parseJson';
+import {createTaskQueue} from '../taskQueue';
 
 export type SessionState =
   | {status: 'loading'; user: null}
@@ -39,7 +40,8 @@ export function createSessionStore({
     user: null,
   }));
   let session: SignInResult | null = null;
-  let lastWrite = Promise.resolve();
+  // Writes are ordered, so a slow token write cannot undo a later sign-out.
+  const runInOrder = createTaskQueue();
 
   function publishSession(next: SignInResult | null, isExpired = false) {
     session = next;
@@ -51,17 +53,13 @@ export function createSessionStore({
     );
   }
 
-  // Writes are ordered, so a slow token write cannot undo a later sign-out.
   function saveSession(next: SignInResult | null, isExpired = false) {
     publishSession(next, isExpired);
-    lastWrite = lastWrite
-      .then(() =>
-        next
-          ? secureStorage.writeSecret(JSON.stringify({...next, version: 1}))
-          : secureStorage.deleteSecret(),
-      )
-      .catch(() => crashReporter.reportFailure('storage', 'session_write'));
-    return lastWrite;
+    return runInOrder(() =>
+      next
+        ? secureStorage.writeSecret(JSON.stringify({...next, version: 1}))
+        : secureStorage.deleteSecret(),
+    ).catch(() => crashReporter.reportFailure('storage', 'session_write'));
   }
 
   return {

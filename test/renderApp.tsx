@@ -1,0 +1,13 @@
+import {act, render} from '@testing-library/react-native';
+
+import {App} from '../App';
+import {flushPromises} from './fakes/manualClock';
+import {createTestEnvironment, type TestEnvironment} from './testEnvironment';
+
+/** Renders the whole app. By default a manager with one project is signed in. */
+export async function renderApp(environment?: TestEnvironment) {
+  const used = environment ?? (await createTestEnvironment());
+  render(<App device={used.device} createApi={used.backend.createApi} />);
+  await act(flushPromises);
+  return used;
+}

@@ -1,0 +1,73 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {act, render} from '@testing-library/react-native';
+import i18next from 'i18next';
+import type {ReactElement} from 'react';
+import {NotifierWrapper} from 'react-native-notifier';
+
+import {
+  ServicesProvider,
+  UserServicesProvider,
+  useUserServices,
+} from '../components/ServicesContext';
+import {createServices} from '../services/createServices';
+import type {UserServices} from '../services/createUserServices';
+import {initTranslation} from '../translation';
+import {flushPromises} from './fakes/manualClock';
+import {createTestEnvironment, type TestEnvironment} from './testEnvironment';
+
+const Stack = createNativeStackNavigator();
+
+export type RenderScreenOptions = {
+  environment?: TestEnvironment;
+  /** What `useRoute().params` returns. */
+  params?: object;
+};
+
+/** Renders `element` as the only screen of a signed-in app. */
+export async function renderScreen(
+  element: ReactElement,
+  {environment, params}: RenderScreenOptions = {},
+) {
+  const used = environment ?? (await createTestEnvironment());
+  initTranslation(used.device.locale.getLanguageTags());
+  const services = createServices({
+    device: used.device,
+    createApi: used.backend.createApi,
+    i18n: i18next,
+  });
+  // Navigation to other screens ends up here.
+  const unhandledActions: unknown[] = [];
+  let userServices: UserServices | undefined;
+
+  function ScreenUnderTest() {
+    userServices = useUserServices();
+    return element;
+  }
+
+  render(
+    <ServicesProvider services={services}>
+      <NotifierWrapper>
+        <UserServicesProvider>
+          <NavigationContainer
+            onUnhandledAction={action => unhandledActions.push(action)}
+          >
+            <Stack.Navigator screenOptions={{headerShown: false}}>
+              <Stack.Screen
+                name="ScreenUnderTest"
+                component={ScreenUnderTest}
+                initialParams={params}
+              />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </UserServicesProvider>
+      </NotifierWrapper>
+    </ServicesProvider>,
+  );
+  await act(flushPromises);
+  await act(flushPromises);
+  if (!userServices) {
+    throw new Error('renderScreen needs an environment with isSignedIn true');
+  }
+  return {...used, services, userServices, unhandledActions};
+}
