@@ -1,0 +1,81 @@
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {createStyles} from '../../stylesheets/theme';
+import {PAGE_MARGIN, TOUCH_TARGET} from '../../stylesheets/tokens';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+type ChipProps = {label: string; isSelected: boolean; onPress: () => void};
+
+export function Chip({label, isSelected, onPress}: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        <Text variant="label" color={isSelected ? 'onSolid' : 'text'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+type ChipRowProps = {
+  /** Names the choice for screen readers. */
+  label: string;
+  /** Keeps the chips on one line that scrolls and brings its own page margin. */
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+export function ChipRow({label, isScrollable = false, children}: ChipRowProps) {
+  const styles = useStyles();
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, isScrollable ? styles.inset : styles.wrapping]}
+    >
+      {children}
+    </View>
+  );
+  if (!isScrollable) {
+    return chips;
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  target: {minHeight: TOUCH_TARGET, justifyContent: 'center'},
+  chip: {
+    minHeight: 40,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderRadius: 20,
+    backgroundColor: colors.raised,
+  },
+  selected: {borderColor: colors.primary, backgroundColor: colors.primary},
+  row: {flexDirection: 'row', columnGap: 8},
+  wrapping: {flexWrap: 'wrap'},
+  inset: {paddingHorizontal: PAGE_MARGIN},
+  scroller: {flexGrow: 0, flexShrink: 0},
+}));

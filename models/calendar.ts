@@ -1,0 +1,33 @@
+import {addDays} from 'date-fns/addDays';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
+
+export type Instant = string | number | Date;
+
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
+function getDayFormat(timeZone: string): Intl.DateTimeFormat {
+  let format = dayFormats.get(timeZone);
+  if (!format) {
+    format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+    dayFormats.set(timeZone, format);
+  }
+  return format;
+}
+
+/** Returns the `yyyy-MM-dd` day on which `instant` falls in `timeZone`. */
+export function toCalendarDate(instant: Instant, timeZone: string): string {
+  const [month, day, year] = getDayFormat(timeZone)
+    .format(new Date(instant))
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return lightFormat(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+}

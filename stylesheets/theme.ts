@@ -1,0 +1,23 @@
+import {StyleSheet, useColorScheme} from 'react-native';
+
+import {darkColors, lightColors, type Colors} from './tokens';
+
+export type Theme = {isDark: boolean; colors: Colors};
+
+const lightTheme: Theme = {isDark: false, colors: lightColors};
+const darkTheme: Theme = {isDark: true, colors: darkColors};
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+/** Builds a style sheet once per theme and returns the hook that selects it. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}

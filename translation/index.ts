@@ -1,0 +1,33 @@
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+
+import * as de from './resources/de';
+import * as en from './resources/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+/** The type makes a key that is missing in any language a compile error. */
+const resources: Record<string, {translation: typeof en}> = {
+  de: {translation: de},
+  en: {translation: en},
+};
+
+/** Returns the first supported tag, with its region, which decides date and number formats. */
+export function selectLanguageTag(languageTags: string[]): string {
+  return languageTags.find(tag => tag.replace(/-.*/, '') in resources) ?? 'en';
+}
+
+export function initTranslation(languageTags: string[]) {
+  void i18next.use(initReactI18next).init({
+    resources,
+    lng: selectLanguageTag(languageTags),
+    fallbackLng: 'en',
+    initAsync: false,
+    // React Native renders text, not HTML.
+    interpolation: {escapeValue: false},
+  });
+}
