@@ -1,0 +1,34 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import Archive from 'lucide-react-native/icons/archive';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import {useTranslation} from 'react-i18next';
+
+import {ProjectsHeader} from '../components/projects/ProjectsHeader';
+import {ProjectsScreen} from '../components/projects/ProjectsScreen';
+import type {ProjectsTabParams} from './routes';
+import {createTabOptions, renderTabBar} from './TabBar';
+
+const Tabs = createBottomTabNavigator<ProjectsTabParams>();
+
+export function ProjectsTabs() {
+  const {t} = useTranslation();
+  return (
+    <>
+      <ProjectsHeader />
+      <Tabs.Navigator tabBar={renderTabBar}>
+        <Tabs.Screen
+          name="Active"
+          options={createTabOptions(t('projects.active'), HardHat)}
+        >
+          {() => <ProjectsScreen status="active" />}
+        </Tabs.Screen>
+        <Tabs.Screen
+          name="Completed"
+          options={createTabOptions(t('projects.completed'), Archive)}
+        >
+          {() => <ProjectsScreen status="completed" />}
+        </Tabs.Screen>
+      </Tabs.Navigator>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+import {ProjectFormScreen} from '../components/projects/ProjectFormScreen';
+import {ProjectInfoScreen} from '../components/projects/ProjectInfoScreen';
+import {ProjectsTabs} from './ProjectsTabs';
+import {ProjectTabs} from './ProjectTabs';
+import type {RootStackParams} from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+/** For self-contained tasks. A native modal would cover the in-app banners. */
+const TASK_OPTIONS = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+} as const;
+
+/** The screens of a signed-in user. */
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Projects" component={ProjectsTabs} />
+      <Stack.Screen name="Project" component={ProjectTabs} />
+      <Stack.Screen name="ProjectInfo" component={ProjectInfoScreen} />
+
+      <Stack.Group screenOptions={TASK_OPTIONS}>
+        <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

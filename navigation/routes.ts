@@ -1,0 +1,30 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type ProjectsTabParams = {
+  Active: undefined;
+  Completed: undefined;
+};
+
+export type ProjectTabParams = {
+  Live: undefined;
+  Components: undefined;
+  Map: undefined;
+  Team: undefined;
+};
+
+export type RootStackParams = {
+  Projects: NavigatorScreenParams<ProjectsTabParams> | undefined;
+  ProjectForm: {projectId: string} | undefined;
+  ProjectInfo: {projectId: string};
+  Project: {projectId: string; screen?: keyof ProjectTabParams};
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}
