@@ -13,11 +13,13 @@ import type {LinkFailure} from './UnitLink';
 const CONNECT_TIMEOUT_MS = 10_000;
 export const SUPERVISION_INTERVAL_MS = 2000;
 
+export type ConnectedLink = {link: UnitLink; serial: string; status: UnitStatus};
+
 export type UnitConnection =
   | {phase: 'disconnected'}
   | {phase: 'connecting' | 'reconnecting'}
   | {phase: 'error'; reason: 'unreachable' | 'incompatible'}
-  | {phase: 'connected'; link: UnitLink; serial: string; status: UnitStatus};
+  | ({phase: 'connected'} & ConnectedLink);
 
 export type UnitState = {
   /** Null until the driver is acquired and the system has answered. */
@@ -26,6 +28,10 @@ export type UnitState = {
   unit: UnitIdentity | null;
   connection: UnitConnection;
 };
+
+export function getConnectedUnit({connection}: UnitState): ConnectedLink | null {
+  return connection.phase === 'connected' ? connection : null;
+}
 
 type DriverDevice = Pick<
   Device,
