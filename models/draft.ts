@@ -5,7 +5,14 @@ import {isFittingCode, parseBarcode} from './barcode';
 import type {ScannedLabels} from './barcodeScan';
 import {WELD_RESULTS} from './weldingUnit';
 
-export const DRAFT_STEPS = ['prepare', 'barcode', 'weld', 'position', 'photos', 'review'] as const;
+export const DRAFT_STEPS = [
+  'prepare',
+  'barcode',
+  'weld',
+  'position',
+  'photos',
+  'review',
+] as const;
 export const CHECKLIST_ITEMS = ['peel', 'clean', 'install'] as const;
 export const MAX_PHOTO_COUNT = 5;
 
@@ -125,15 +132,17 @@ export function moveToStep(draft: Draft, step: DraftStep): Draft {
   if (!earlierSteps.every(earlier => isStepComplete(draft, earlier))) {
     return draft;
   }
-  const isPositionFrozen = draft.isPositionFrozen || earlierSteps.includes('position');
+  const isPositionFrozen =
+    draft.isPositionFrozen || earlierSteps.includes('position');
   return {...draft, step, isPositionFrozen};
 }
 
 export function toggleChecklistItem(draft: Draft, item: ChecklistItem): Draft {
-  if (draft.record) {
+  const isChecked = draft.checkedItems.includes(item);
+  if (isChecked && draft.record) {
     return draft;
   }
-  const checkedItems = draft.checkedItems.includes(item)
+  const checkedItems = isChecked
     ? draft.checkedItems.filter(other => other !== item)
     : [...draft.checkedItems, item];
   return moveToStep({...draft, checkedItems}, 'barcode');
@@ -147,17 +156,28 @@ export function setBarcode(draft: Draft, code: string, timeMs: number): Draft {
   return {
     ...draft,
     barcode: {code, scannedAtMs: timeMs},
-    traceabilityCode: draft.traceabilityCode === code ? null : draft.traceabilityCode,
+    traceabilityCode:
+      draft.traceabilityCode === code ? null : draft.traceabilityCode,
     position: draft.isPositionFrozen ? draft.position : null,
   };
 }
 
 /** Starts over with another fitting, whose batch is not that of the previous one. */
-export function replaceLabels(draft: Draft, code: string, traceabilityCode: string | null, timeMs: number): Draft {
-  return draft.record ? draft : setBarcode({...draft, traceabilityCode}, code, timeMs);
+export function replaceLabels(
+  draft: Draft,
+  code: string,
+  traceabilityCode: string | null,
+  timeMs: number,
+): Draft {
+  return draft.record
+    ? draft
+    : setBarcode({...draft, traceabilityCode}, code, timeMs);
 }
 
-export function setTraceabilityCode(draft: Draft, traceabilityCode: string | null): Draft {
+export function setTraceabilityCode(
+  draft: Draft,
+  traceabilityCode: string | null,
+): Draft {
   return {...draft, traceabilityCode};
 }
 
@@ -165,25 +185,40 @@ export function setTraceabilityCode(draft: Draft, traceabilityCode: string | nul
  * Fills the fields that are still empty, so that another fitting passing through
  * the camera's view replaces nothing.
  */
-export function addScannedLabels(draft: Draft, labels: ScannedLabels, timeMs: number): Draft {
+export function addScannedLabels(
+  draft: Draft,
+  labels: ScannedLabels,
+  timeMs: number,
+): Draft {
   const currentCode = draft.barcode?.code ?? null;
   const scannedCode = labels.barcode;
   if (scannedCode !== null && scannedCode !== currentCode) {
     if (currentCode === null) {
-      return replaceLabels(draft, scannedCode, draft.traceabilityCode ?? labels.traceabilityCode, timeMs);
+      return replaceLabels(
+        draft,
+        scannedCode,
+        draft.traceabilityCode ?? labels.traceabilityCode,
+        timeMs,
+      );
     }
     // Both labels were in view, and the second label was read first.
-    const isSecondLabel = currentCode === labels.traceabilityCode && isFittingCode(scannedCode);
-    return isSecondLabel ? replaceLabels(draft, scannedCode, currentCode, timeMs) : draft;
+    const isSecondLabel =
+      currentCode === labels.traceabilityCode && isFittingCode(scannedCode);
+    return isSecondLabel
+      ? replaceLabels(draft, scannedCode, currentCode, timeMs)
+      : draft;
   }
-  const isNewLabel = labels.traceabilityCode !== null && labels.traceabilityCode !== currentCode;
+  const isNewLabel =
+    labels.traceabilityCode !== null && labels.traceabilityCode !== currentCode;
   return isNewLabel && draft.traceabilityCode === null
     ? setTraceabilityCode(draft, labels.traceabilityCode)
     : draft;
 }
 
 export function addPhoto(draft: Draft, photo: DraftPhoto): Draft {
-  return draft.photos.length < MAX_PHOTO_COUNT ? {...draft, photos: [...draft.photos, photo]} : draft;
+  return draft.photos.length < MAX_PHOTO_COUNT
+    ? {...draft, photos: [...draft.photos, photo]}
+    : draft;
 }
 
 export function removePhoto(draft: Draft, photoId: string): Draft {
@@ -193,10 +228,16 @@ export function removePhoto(draft: Draft, photoId: string): Draft {
 /** Returns null unless the draft meets every requirement for saving. */
 export function buildWeldInput(draft: Draft): WeldInput | null {
   const {barcode, record, position} = draft;
-  if (!barcode || !record || !DRAFT_STEPS.every(step => isStepComplete(draft, step))) {
+  if (
+    !barcode ||
+    !record ||
+    !DRAFT_STEPS.every(step => isStepComplete(draft, step))
+  ) {
     return null;
   }
-  const {componentType, diameterMm, manufacturerCode} = parseBarcode(barcode.code);
+  const {componentType, diameterMm, manufacturerCode} = parseBarcode(
+    barcode.code,
+  );
   return {
     ...record,
     projectId: draft.project.id,

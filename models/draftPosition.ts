@@ -45,22 +45,40 @@ export function validateFix(
 }
 
 function keepMoreAccurate(draft: Draft, fix: DraftPosition): Draft {
-  return draft.position && draft.position.accuracyM <= fix.accuracyM ? draft : {...draft, position: fix};
+  return draft.position && draft.position.accuracyM <= fix.accuracyM
+    ? draft
+    : {...draft, position: fix};
 }
 
-function applySearchFix(draft: Draft, fix: DraftPosition, {isRetry, startedAtMs}: PositionSearch): Draft {
-  if (draft.step !== 'position' || (isRetry && fix.measuredAtMs < startedAtMs)) {
+function applySearchFix(
+  draft: Draft,
+  fix: DraftPosition,
+  {isRetry, startedAtMs}: PositionSearch,
+): Draft {
+  if (
+    draft.step !== 'position' ||
+    (isRetry && fix.measuredAtMs < startedAtMs)
+  ) {
     return draft;
   }
   if (fix.accuracyM <= GOOD_ACCURACY_M) {
     return {...draft, position: fix, isPositionFrozen: true, step: 'photos'};
   }
   // A retry says that the earlier position is wrong, however accurate it was.
-  const isSuperseded = isRetry && draft.position !== null && draft.position.measuredAtMs < startedAtMs;
-  return isSuperseded ? {...draft, position: fix} : keepMoreAccurate(draft, fix);
+  const isSuperseded =
+    isRetry &&
+    draft.position !== null &&
+    draft.position.measuredAtMs < startedAtMs;
+  return isSuperseded
+    ? {...draft, position: fix}
+    : keepMoreAccurate(draft, fix);
 }
 
-export function applyFix(draft: Draft, fix: DraftPosition, {isWelding, search}: FixContext): Draft {
+export function applyFix(
+  draft: Draft,
+  fix: DraftPosition,
+  {isWelding, search}: FixContext,
+): Draft {
   if (!draft.barcode) {
     return draft;
   }
@@ -76,5 +94,7 @@ export function applyFix(draft: Draft, fix: DraftPosition, {isWelding, search}: 
       ? {...draft, position: fix, isPositionFrozen: true}
       : keepMoreAccurate(draft, fix);
   }
-  return hasGoodPosition(draft) || sinceScanMs > PRESENCE_WINDOW_MS ? draft : keepMoreAccurate(draft, fix);
+  return hasGoodPosition(draft) || sinceScanMs > PRESENCE_WINDOW_MS
+    ? draft
+    : keepMoreAccurate(draft, fix);
 }

@@ -20,10 +20,18 @@ export type WeldPhase =
   | 'reading';
 
 export function createBaseline({serial, status}: ConnectedUnit): UnitBaseline {
-  return {serial, weldNo: status.weldNo, wasWelding: status.isWelding, problem: null};
+  return {
+    serial,
+    weldNo: status.weldNo,
+    wasWelding: status.isWelding,
+    problem: null,
+  };
 }
 
-export function getWeldPhase({record, baseline}: Draft, unit: ConnectedUnit | null): WeldPhase {
+export function getWeldPhase(
+  {record, baseline}: Draft,
+  unit: ConnectedUnit | null,
+): WeldPhase {
   if (record) {
     return 'recorded';
   }
@@ -50,7 +58,11 @@ export function getWeldPhase({record, baseline}: Draft, unit: ConnectedUnit | nu
 }
 
 /** `readAtMs` is the corrected time at which `record.ageS` was current. */
-export function captureRecord(unitSerial: string, record: UnitRecord, readAtMs: number): CapturedRecord {
+export function captureRecord(
+  unitSerial: string,
+  record: UnitRecord,
+  readAtMs: number,
+): CapturedRecord {
   const {weldNo, unitStartedAtS, ageS, ...values} = record;
   return {
     ...values,
@@ -61,7 +73,11 @@ export function captureRecord(unitSerial: string, record: UnitRecord, readAtMs: 
   };
 }
 
-function attachRecord(draft: Draft, record: CapturedRecord, isRecordSelected: boolean): Draft {
+function attachRecord(
+  draft: Draft,
+  record: CapturedRecord,
+  isRecordSelected: boolean,
+): Draft {
   if (draft.record || !draft.barcode) {
     return draft;
   }
@@ -78,7 +94,10 @@ function attachRecord(draft: Draft, record: CapturedRecord, isRecordSelected: bo
 }
 
 /** Attaches `record` only if it is the next one of the baseline's unit. */
-export function acceptExpectedRecord(draft: Draft, record: CapturedRecord): Draft {
+export function acceptExpectedRecord(
+  draft: Draft,
+  record: CapturedRecord,
+): Draft {
   const {baseline} = draft;
   const isExpected =
     baseline?.problem === null &&
@@ -87,13 +106,22 @@ export function acceptExpectedRecord(draft: Draft, record: CapturedRecord): Draf
   return isExpected ? attachRecord(draft, record, false) : draft;
 }
 
-export function acceptSelectedRecord(draft: Draft, record: CapturedRecord): Draft {
+export function acceptSelectedRecord(
+  draft: Draft,
+  record: CapturedRecord,
+): Draft {
   return attachRecord(draft, record, true);
 }
 
 /** Includes the unit's time, because numbers repeat after a counter reset. */
-export function getRecordKey(record: Pick<CapturedRecord, 'unitSerial' | 'unitWeldNo' | 'unitStartedAt'>): string {
-  return [record.unitSerial, record.unitWeldNo, Date.parse(record.unitStartedAt)].join('/');
+export function getRecordKey(
+  record: Pick<CapturedRecord, 'unitSerial' | 'unitWeldNo' | 'unitStartedAt'>,
+): string {
+  return [
+    record.unitSerial,
+    record.unitWeldNo,
+    Date.parse(record.unitStartedAt),
+  ].join('/');
 }
 
 export function getWeldEndMs(record: CapturedRecord): number {

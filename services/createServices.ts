@@ -13,6 +13,7 @@ import {
 import {createServerClock, type ServerClock} from './serverClock';
 import {createSession, type Session} from './session/createSession';
 import {createSessionStore} from './session/sessionStore';
+import {UnitDriver} from './welding-unit/UnitDriver';
 
 /** What lives as long as the app. */
 export type Services = {
@@ -23,6 +24,7 @@ export type Services = {
   queryPersistence: QueryPersistence;
   serverClock: ServerClock;
   session: Session;
+  unit: UnitDriver;
   /** Restores the session and follows the device, until the result is called. */
   start(): Unsubscribe;
 };
@@ -80,6 +82,7 @@ export function createServices({
     queryPersistence,
     serverClock,
     session: createSession(sessionStore, api),
+    unit: new UnitDriver(device),
     start,
   };
 }

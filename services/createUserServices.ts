@@ -1,6 +1,7 @@
 import type {Weld, WeldDetail} from '../models/api';
 import type {Services} from './createServices';
 import type {Unsubscribe} from './device/subscription';
+import {DraftService} from './draft/DraftService';
 import {queryKeys} from './queries/queryKeys';
 import {createSyncEngine, type SyncEngine} from './sync/syncEngine';
 
@@ -8,6 +9,7 @@ import {createSyncEngine, type SyncEngine} from './sync/syncEngine';
 export type UserServices = {
   userId: string;
   sync: SyncEngine;
+  draft: DraftService;
   /** Reads the user's stored state. Never rejects, and needs no network. */
   load(): Promise<void>;
   /** Starts the background work, until the result is called. */
@@ -15,7 +17,16 @@ export type UserServices = {
 };
 
 export function createUserServices(
-  {api, device, network, queryClient, queryPersistence, session}: Services,
+  {
+    api,
+    device,
+    network,
+    queryClient,
+    queryPersistence,
+    serverClock,
+    session,
+    unit,
+  }: Services,
   userId: string,
 ): UserServices {
   function cacheConfirmedWeld(weld: Weld | WeldDetail) {
@@ -36,20 +47,23 @@ export function createUserServices(
     onWeldConfirmed: cacheConfirmedWeld,
     userId,
   });
+  const draft = new DraftService({device, serverClock, sync, unit, userId});
 
   return {
     userId,
     sync,
+    draft,
     async load() {
       await Promise.all([
         queryPersistence.restoreQueries(userId),
-        sync.loadQueue(),
+        sync.loadQueue().then(() => draft.load()),
       ]);
     },
     start() {
       const subscriptions = [
         queryPersistence.watchQueries(userId),
         sync.startSync(),
+        draft.start(),
       ];
       if (network.getState().isOnline) {
         // The stored profile stays in use if this request fails.

@@ -13,10 +13,10 @@ import {
   type DraftStep,
 } from '../../models/draft';
 import type {Device} from '../device/Device';
-import type {FileRef} from '../device/files';
 import type {Unsubscribe} from '../device/subscription';
 import type {ServerClock} from '../serverClock';
-import type {SyncEngine} from '../sync/SyncEngine';
+import {getQueuedPhotoFile} from '../sync/photoFiles';
+import type {SyncEngine} from '../sync/syncEngine';
 import type {UnitDriver} from '../welding-unit/UnitDriver';
 import {DraftStore, type DraftChange} from './DraftStore';
 import {PositionTracker} from './PositionTracker';
@@ -25,14 +25,10 @@ import {RecordMatcher} from './RecordMatcher';
 type Dependencies = {
   device: Device;
   serverClock: ServerClock;
-  sync: Pick<SyncEngine, 'enqueueWeld'>;
+  sync: Pick<SyncEngine, 'enqueueWeld' | 'hasWeld'>;
   unit: UnitDriver;
   userId: string;
 };
-
-export function getPhotoFile({fileName}: Pick<DraftPhoto, 'fileName'>): FileRef {
-  return {directory: 'documents', name: fileName};
-}
 
 /** One user's weld in progress, from the first tick to the sync queue. */
 export class DraftService {
@@ -49,7 +45,12 @@ export class DraftService {
     this.dependencies = dependencies;
     this.drafts = drafts;
     this.store = drafts.store;
-    this.matcher = new RecordMatcher({drafts, haptics: device.haptics, serverClock, unit});
+    this.matcher = new RecordMatcher({
+      drafts,
+      haptics: device.haptics,
+      serverClock,
+      unit,
+    });
     this.position = new PositionTracker({
       device,
       drafts,
@@ -58,16 +59,16 @@ export class DraftService {
     });
   }
 
-  /** Restores the stored draft and waits for its record. */
+  /** Waits for the draft's record until the result is called. */
   start(): Unsubscribe {
-    void this.load();
     return this.matcher.start();
   }
 
-  /** Completes a save that a crash interrupted. */
+  /** Restores the draft and completes an interrupted save. Load the queue first. */
   async load(): Promise<void> {
     await this.drafts.load();
-    if (this.drafts.getDraft()?.isSaving) {
+    const draft = this.drafts.getDraft();
+    if (draft && (draft.isSaving || this.dependencies.sync.hasWeld(draft.id))) {
       // After a failure the draft is still there, and the user saves it again.
       await this.save().catch(() => {});
     }
@@ -105,13 +106,20 @@ export class DraftService {
     return this.update(draft => {
       const phase = this.matcher.getPhase(draft);
       const hasWeldBegun = ['welding', 'reading', 'recorded'].includes(phase);
-      return moveToStep(hasWeldBegun || step === draft.step ? draft : {...draft, baseline: null}, step);
+      const isWaitCancelled =
+        draft.step === 'weld' && step === 'barcode' && !hasWeldBegun;
+      return moveToStep(
+        isWaitCancelled ? {...draft, baseline: null} : draft,
+        step,
+      );
     });
   }
 
   /** Waits for the next weld of the connected unit instead of the expected one. */
   resetBaseline(): Promise<void> {
-    return this.update(draft => (draft.record ? draft : {...draft, baseline: null}));
+    return this.update(draft =>
+      draft.record ? draft : {...draft, baseline: null},
+    );
   }
 
   /** Rejects if the capture at `temporaryUri` cannot be stored. */
@@ -120,7 +128,10 @@ export class DraftService {
     const id = createUuid();
     const fileName = `photo-${id}.jpg`;
     const takenAt = new Date(serverClock.getTimeMs()).toISOString();
-    const byteCount = await device.files.importFile(temporaryUri, getPhotoFile({fileName}));
+    const byteCount = await device.files.importFile(temporaryUri, {
+      directory: 'documents',
+      name: fileName,
+    });
     const photo = {id, fileName, takenAt, byteCount};
     await this.update(draft => addPhoto(draft, photo));
     if (!this.drafts.getDraft()?.photos.includes(photo)) {
@@ -143,9 +154,13 @@ export class DraftService {
    */
   async discard(confirmedDraft: Draft): Promise<boolean> {
     const removed = await this.drafts.remove(
-      draft => draft.id === confirmedDraft.id && (!draft.record || confirmedDraft.record !== null),
+      draft =>
+        draft.id === confirmedDraft.id &&
+        (!draft.record || confirmedDraft.record !== null),
     );
-    await Promise.all(removed?.photos.map(photo => this.deletePhotoFile(photo)) ?? []);
+    await Promise.all(
+      removed?.photos.map(photo => this.deletePhotoFile(photo)) ?? [],
+    );
     return removed !== null;
   }
 
@@ -154,7 +169,9 @@ export class DraftService {
     return this.drafts.transferAndRemove(async draft => {
       const input = buildWeldInput(draft);
       if (!input) {
-        throw new Error(`Draft ${draft.id} lacks a checklist item, barcode, record or photo`);
+        throw new Error(
+          `Draft ${draft.id} lacks a checklist item, barcode, record or photo`,
+        );
       }
       // The queue deletes photo files after their upload, which proves that the interrupted save succeeded.
       if (draft.isSaving && (await this.isAnyPhotoFileMissing(draft))) {
@@ -172,12 +189,16 @@ export class DraftService {
 
   private async isAnyPhotoFileMissing({photos}: Draft): Promise<boolean> {
     const {files} = this.dependencies.device;
-    const uris = await Promise.all(photos.map(photo => files.getUri(getPhotoFile(photo))));
+    const uris = await Promise.all(
+      photos.map(photo => files.getUri(getQueuedPhotoFile(photo))),
+    );
     return uris.includes(null);
   }
 
   private deletePhotoFile(photo: DraftPhoto): Promise<void> {
     const {crashReporter, files} = this.dependencies.device;
-    return files.deleteFile(getPhotoFile(photo)).catch(() => crashReporter.reportFailure('storage', 'photo_delete'));
+    return files
+      .deleteFile(getQueuedPhotoFile(photo))
+      .catch(() => crashReporter.reportFailure('storage', 'photo_delete'));
   }
 }

@@ -8,7 +8,10 @@ import {createTaskQueue} from '../taskQueue';
 
 const FORMAT_VERSION = 1;
 
-const entrySchema = z.object({version: z.literal(FORMAT_VERSION), draft: draftSchema});
+const entrySchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  draft: draftSchema,
+});
 
 export type DraftState = {
   status: 'loading' | 'ready' | 'unreadable';
@@ -27,7 +30,11 @@ type StoreDevice = Pick<Device, 'clock' | 'crashReporter' | 'storage'>;
  * storage before it becomes visible in `store`.
  */
 export class DraftStore {
-  readonly store = createStore<DraftState>(() => ({status: 'loading', draft: null, isWriteFailing: false}));
+  readonly store = createStore<DraftState>(() => ({
+    status: 'loading',
+    draft: null,
+    isWriteFailing: false,
+  }));
 
   private readonly device: StoreDevice;
   private readonly storageKey: string;
@@ -44,13 +51,18 @@ export class DraftStore {
 
   load(): Promise<void> {
     return this.enqueueTask(async () => {
-      const text = await this.device.storage.getItem(this.storageKey).catch(() => undefined);
+      const text = await this.device.storage
+        .getItem(this.storageKey)
+        .catch(() => undefined);
       const draft = parseJson(text ?? null, entrySchema)?.draft ?? null;
       const isUnreadable = text !== null && draft === null;
       if (isUnreadable) {
         this.device.crashReporter.reportFailure('storage', 'draft_read');
       }
-      this.store.setState({status: isUnreadable ? 'unreadable' : 'ready', draft});
+      this.store.setState({
+        status: isUnreadable ? 'unreadable' : 'ready',
+        draft,
+      });
     });
   }
 
@@ -60,7 +72,10 @@ export class DraftStore {
       const {clock, storage} = this.device;
       const text = await storage.getItem(this.storageKey).catch(() => null);
       if (text !== null) {
-        await storage.setItem(`unreadable-${this.storageKey}/${clock.getTimeMs()}`, text);
+        await storage.setItem(
+          `unreadable-${this.storageKey}/${clock.getTimeMs()}`,
+          text,
+        );
       }
       await storage.removeItem(this.storageKey);
       this.store.setState({status: 'ready'});
@@ -107,7 +122,9 @@ export class DraftStore {
       // An entry that stays behind has the mark, so the next start removes it.
       await this.device.storage
         .removeItem(this.storageKey)
-        .catch(() => this.device.crashReporter.reportFailure('storage', 'draft_remove'));
+        .catch(() =>
+          this.device.crashReporter.reportFailure('storage', 'draft_remove'),
+        );
       this.store.setState({draft: null});
     });
   }
@@ -125,7 +142,10 @@ export class DraftStore {
     });
   }
 
-  private applyChange(change: DraftChange, isWriteRequired: boolean): Promise<void> {
+  private applyChange(
+    change: DraftChange,
+    isWriteRequired: boolean,
+  ): Promise<void> {
     return this.enqueueTask(async () => {
       const draft = this.getDraft();
       const changedDraft = draft && !draft.isSaving ? change(draft) : draft;
@@ -137,7 +157,10 @@ export class DraftStore {
 
   private async write(draft: Draft, isWriteRequired: boolean): Promise<void> {
     try {
-      await this.device.storage.setItem(this.storageKey, JSON.stringify({version: FORMAT_VERSION, draft}));
+      await this.device.storage.setItem(
+        this.storageKey,
+        JSON.stringify({version: FORMAT_VERSION, draft}),
+      );
     } catch (error) {
       if (!this.store.getState().isWriteFailing) {
         this.device.crashReporter.reportFailure('storage', 'draft_write');

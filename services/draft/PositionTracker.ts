@@ -25,7 +25,11 @@ export type PositionState = {
   hasSearchTimedOut: boolean;
 };
 
-const INITIAL_STATE: PositionState = {problem: null, search: null, hasSearchTimedOut: false};
+const INITIAL_STATE: PositionState = {
+  problem: null,
+  search: null,
+  hasSearchTimedOut: false,
+};
 
 type Dependencies = {
   device: Pick<Device, 'appLifecycle' | 'clock' | 'location' | 'permissions'>;
@@ -53,7 +57,9 @@ export class PositionTracker {
     const subscriptions = [
       drafts.store.subscribe(() => this.handleDraftChange()),
       // The user may have changed the permission or the location switch.
-      device.appLifecycle.watchForeground(isForeground => isForeground && void this.restartWatch(false)),
+      device.appLifecycle.watchForeground(
+        isForeground => isForeground && void this.restartWatch(false),
+      ),
     ];
     void this.restartWatch(true);
     this.handleDraftChange();
@@ -101,10 +107,17 @@ export class PositionTracker {
 
   private handleFix(rawFix: LocationFix): void {
     const {device, drafts, isWeldRunning, serverClock} = this.dependencies;
-    const fix = validateFix(rawFix, device.clock.getTimeMs(), serverClock.getTimeMs());
+    const fix = validateFix(
+      rawFix,
+      device.clock.getTimeMs(),
+      serverClock.getTimeMs(),
+    );
     if (fix) {
       void drafts.update(draft =>
-        applyFix(draft, fix, {isWelding: isWeldRunning(draft), search: this.store.getState().search}),
+        applyFix(draft, fix, {
+          isWelding: isWeldRunning(draft),
+          search: this.store.getState().search,
+        }),
       );
     }
   }
@@ -119,8 +132,15 @@ export class PositionTracker {
       return;
     }
     // Long after the weld, only the user can say that the phone is at the joint.
-    const isWeldRecent = serverClock.getTimeMs() - getWeldEndMs(draft.record) <= PRESENCE_WINDOW_MS;
-    if (isWeldRecent && !draft.isPositionFrozen && !search && !hasSearchTimedOut) {
+    const isWeldRecent =
+      serverClock.getTimeMs() - getWeldEndMs(draft.record) <=
+      PRESENCE_WINDOW_MS;
+    if (
+      isWeldRecent &&
+      !draft.isPositionFrozen &&
+      !search &&
+      !hasSearchTimedOut
+    ) {
       this.startSearch(false);
     }
   }
@@ -132,6 +152,9 @@ export class PositionTracker {
       () => this.store.setState({search: null, hasSearchTimedOut: true}),
       POSITION_TIMEOUT_MS,
     );
-    this.store.setState({search: {startedAtMs: clock.getTimeMs(), isRetry}, hasSearchTimedOut: false});
+    this.store.setState({
+      search: {startedAtMs: clock.getTimeMs(), isRetry},
+      hasSearchTimedOut: false,
+    });
   }
 }

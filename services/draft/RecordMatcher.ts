@@ -9,13 +9,22 @@ import {
 import type {Haptics} from '../device/feedback';
 import type {Unsubscribe} from '../device/subscription';
 import type {ServerClock} from '../serverClock';
-import {getConnectedUnit, type ConnectedLink, type UnitDriver} from '../welding-unit/UnitDriver';
+import {
+  getConnectedUnit,
+  type ConnectedLink,
+  type UnitDriver,
+} from '../welding-unit/UnitDriver';
 import {UnitLinkError} from '../welding-unit/UnitLink';
 import type {DraftStore} from './DraftStore';
 
 const RECENT_RECORD_COUNT = 20;
 
-type Dependencies = {drafts: DraftStore; haptics: Haptics; serverClock: ServerClock; unit: UnitDriver};
+type Dependencies = {
+  drafts: DraftStore;
+  haptics: Haptics;
+  serverClock: ServerClock;
+  unit: UnitDriver;
+};
 
 /** Reads the draft's record from the unit, whether or not the wizard is on screen. */
 export class RecordMatcher {
@@ -31,7 +40,10 @@ export class RecordMatcher {
   start(): Unsubscribe {
     const {drafts, unit} = this.dependencies;
     const subscriptions = [
-      drafts.store.subscribe((state, previous) => state.draft !== previous.draft && this.handleDraftChange()),
+      drafts.store.subscribe(
+        (state, previous) =>
+          state.draft !== previous.draft && this.handleDraftChange(),
+      ),
       unit.store.subscribe(() => void this.reconcile()),
     ];
     this.handleDraftChange();
@@ -48,7 +60,10 @@ export class RecordMatcher {
   }
 
   getPhase(draft: Draft): WeldPhase {
-    return getWeldPhase(draft, getConnectedUnit(this.dependencies.unit.store.getState()));
+    return getWeldPhase(
+      draft,
+      getConnectedUnit(this.dependencies.unit.store.getState()),
+    );
   }
 
   /** Resolves to the connected unit's newest records, newest first. */
@@ -61,16 +76,22 @@ export class RecordMatcher {
     const records: CapturedRecord[] = [];
     let record = await connected.link.readLatestRecord();
     while (record) {
-      records.push(captureRecord(connected.serial, record, serverClock.getTimeMs()));
+      records.push(
+        captureRecord(connected.serial, record, serverClock.getTimeMs()),
+      );
       const hasMore = record.weldNo > 1 && records.length < RECENT_RECORD_COUNT;
-      record = hasMore ? await connected.link.readRecord(record.weldNo - 1) : null;
+      record = hasMore
+        ? await connected.link.readRecord(record.weldNo - 1)
+        : null;
     }
     return records;
   }
 
   private handleDraftChange(): void {
     const draft = this.dependencies.drafts.getDraft();
-    this.setUnitNeeded(this.isWizardOpen || Boolean(draft?.baseline && !draft.record));
+    this.setUnitNeeded(
+      this.isWizardOpen || Boolean(draft?.baseline && !draft.record),
+    );
     void this.reconcile();
   }
 
@@ -100,7 +121,10 @@ export class RecordMatcher {
     }
   }
 
-  private findTask(draft: Draft, connected: ConnectedLink): (() => Promise<void>) | null {
+  private findTask(
+    draft: Draft,
+    connected: ConnectedLink,
+  ): (() => Promise<void>) | null {
     const {baseline, step} = draft;
     const phase = getWeldPhase(draft, connected);
     if (phase === 'preparing' && step === 'weld' && this.isWizardOpen) {
@@ -123,20 +147,31 @@ export class RecordMatcher {
     );
   }
 
-  private storeProblem(baseline: UnitBaseline, problem: UnitBaseline['problem']): Promise<void> {
+  private storeProblem(
+    baseline: UnitBaseline,
+    problem: UnitBaseline['problem'],
+  ): Promise<void> {
     return this.dependencies.drafts.update(draft =>
-      draft.baseline === baseline ? {...draft, baseline: {...baseline, problem}} : draft,
+      draft.baseline === baseline
+        ? {...draft, baseline: {...baseline, problem}}
+        : draft,
     );
   }
 
-  private async readExpectedRecord(baseline: UnitBaseline, {link, serial}: ConnectedLink): Promise<void> {
+  private async readExpectedRecord(
+    baseline: UnitBaseline,
+    {link, serial}: ConnectedLink,
+  ): Promise<void> {
     const {drafts, haptics, serverClock} = this.dependencies;
     const expectedWeldNo = baseline.weldNo + 1;
     const latest = await link.readLatestRecord();
     if (!latest || latest.weldNo < expectedWeldNo) {
       return;
     }
-    const record = latest.weldNo === expectedWeldNo ? latest : await link.readRecord(expectedWeldNo);
+    const record =
+      latest.weldNo === expectedWeldNo
+        ? latest
+        : await link.readRecord(expectedWeldNo);
     if (!record) {
       return this.storeProblem(baseline, 'recordMissing');
     }

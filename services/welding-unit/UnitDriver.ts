@@ -13,7 +13,11 @@ import type {LinkFailure} from './UnitLink';
 const CONNECT_TIMEOUT_MS = 10_000;
 export const SUPERVISION_INTERVAL_MS = 2000;
 
-export type ConnectedLink = {link: UnitLink; serial: string; status: UnitStatus};
+export type ConnectedLink = {
+  link: UnitLink;
+  serial: string;
+  status: UnitStatus;
+};
 
 export type UnitConnection =
   | {phase: 'disconnected'}
@@ -29,7 +33,9 @@ export type UnitState = {
   connection: UnitConnection;
 };
 
-export function getConnectedUnit({connection}: UnitState): ConnectedLink | null {
+export function getConnectedUnit({
+  connection,
+}: UnitState): ConnectedLink | null {
   return connection.phase === 'connected' ? connection : null;
 }
 
