@@ -1,0 +1,23 @@
+"""Imports every table, for Alembic and for processes that do not load the routers."""
+
+from trenchlog.auth.models import AuthSession, SignInCode
+from trenchlog.components.models import Component
+from trenchlog.database import Base
+from trenchlog.photos.models import Photo
+from trenchlog.projects.models import Membership, Project, ProjectParticipant
+from trenchlog.users.models import User
+from trenchlog.welds.models import Weld, WeldHistoryEntry
+
+__all__ = [
+    "AuthSession",
+    "Base",
+    "Component",
+    "Membership",
+    "Photo",
+    "Project",
+    "ProjectParticipant",
+    "SignInCode",
+    "User",
+    "Weld",
+    "WeldHistoryEntry",
+]

@@ -1,0 +1,59 @@
+"""Role checks that give a precise error. Row-level security enforces the same rules."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from trenchlog.database import RestrictedSession
+from trenchlog.errors import ApiError, ErrorCode
+from trenchlog.projects.models import Membership, Project, ProjectStatus, Role
+from trenchlog.users.models import User
+
+SELECT_ACCESS = (
+    select(Membership.role, Project.status, Project.time_zone, User.display_name)
+    .join_from(Membership, Project)
+    .join(User, User.id == Membership.user_id)
+    .where(
+        Membership.project_id == bindparam("project_id"),
+        Membership.user_id == bindparam("user_id"),
+    )
+)
+
+
+@dataclass(frozen=True)
+class ProjectAccess:
+    role: Role
+    status: ProjectStatus
+    time_zone: str
+    user_name: str | None
+
+    @property
+    def can_record_welds(self) -> bool:
+        return self.role is not Role.VIEWER and self.status is ProjectStatus.ACTIVE
+
+
+def require_member(session: RestrictedSession, project_id: UUID) -> ProjectAccess:
+    parameters = {"project_id": project_id, "user_id": session.user_id}
+    row = session.connection().execute(SELECT_ACCESS, parameters).one_or_none()
+    if row is None:
+        raise ApiError(ErrorCode.NOT_A_MEMBER)
+    return ProjectAccess(*row)
+
+
+def require_manager(session: RestrictedSession, project_id: UUID) -> ProjectAccess:
+    access = require_member(session, project_id)
+    if access.role is not Role.MANAGER:
+        raise ApiError(ErrorCode.ROLE_NOT_ALLOWED)
+    return access
+
+
+def require_active(access: ProjectAccess) -> None:
+    if access.status is not ProjectStatus.ACTIVE:
+        raise ApiError(ErrorCode.PROJECT_COMPLETED)
+
+
+def require_weld_permission(access: ProjectAccess) -> None:
+    if access.role is Role.VIEWER:
+        raise ApiError(ErrorCode.ROLE_NOT_ALLOWED)
+    require_active(access)

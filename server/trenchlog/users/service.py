@@ -1,0 +1,28 @@
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from trenchlog.database import RestrictedSession
+from trenchlog.users import schemas
+from trenchlog.users.models import User
+
+
+def get_or_create_user(session: Session, email: str) -> User:
+    user = session.scalar(select(User).where(User.email == email))
+    if user is None:
+        user = User(email=email)
+        session.add(user)
+        session.flush()
+    return user
+
+
+def get_profile(session: RestrictedSession) -> schemas.User:
+    return schemas.User.model_validate(session.get_one(User, session.user_id))
+
+
+def update_profile(session: RestrictedSession, profile: schemas.ProfileInput) -> schemas.User:
+    user = session.get_one(User, session.user_id)
+    user.display_name = profile.display_name
+    user.company = profile.company
+    user.can_create_projects = profile.can_create_projects
+    session.commit()
+    return schemas.User.model_validate(user)
