@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -30,6 +31,11 @@ class TokenClaims:
     expires_at: datetime
 
 
+@cache
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(user_id: UUID, auth_session_id: UUID, audience: TokenAudience) -> str:
     payload = {
         "sub": str(user_id),
@@ -37,14 +43,14 @@ def encode_token(user_id: UUID, auth_session_id: UUID, audience: TokenAudience) 
         "aud": audience,
         "exp": get_current_time() + TOKEN_LIFETIMES[audience],
     }
-    return jwt.encode(payload, get_settings().secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, get_signing_key(), ALGORITHM)
 
 
 def decode_token(token: str, audience: TokenAudience) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            get_signing_key(),
             algorithms=[ALGORITHM],
             audience=audience,
             options={"require": ["sub", "sid", "aud", "exp"]},
