@@ -21,7 +21,7 @@ from trenchlog.database import create_database_engine, get_engine
 from trenchlog.migrate import upgrade_database
 from trenchlog.projects.models import Role
 
-ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql://postgres@127.0.0.1/postgres")
+ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
 REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/2")
 
 

@@ -65,7 +65,7 @@ def main() -> None:
     try:
         match arguments.command:
             case "migrate":
-                upgrade_database(str(DatabaseSettings().database_url))
+                upgrade_database(DatabaseSettings().database_url)
             case "openapi":
                 print(json.dumps(create_app().openapi(), indent=2))
             case "serve":

@@ -4,7 +4,7 @@ from ipaddress import ip_address
 from pathlib import Path
 from typing import Self
 
-from pydantic import Field, HttpUrl, PostgresDsn, SecretStr, field_validator, model_validator
+from pydantic import Field, HttpUrl, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -29,7 +29,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    database_url: PostgresDsn
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
 
 
 class Settings(DatabaseSettings):

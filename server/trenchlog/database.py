@@ -87,7 +87,7 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
 def get_engine() -> Engine:
     """Create the engine on first use, so that a forked worker has its own connections."""
     settings = get_settings()
-    return create_database_engine(str(settings.database_url), settings.database_pool_size)
+    return create_database_engine(settings.database_url, settings.database_pool_size)
 
 
 class RestrictedSession(Session):

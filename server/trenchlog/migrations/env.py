@@ -6,7 +6,7 @@ from trenchlog.database import create_database_engine
 from trenchlog.models import Base
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
-engine = create_database_engine(str(database_url))
+engine = create_database_engine(database_url)
 try:
     with engine.begin() as connection:
         # Machines that deploy at the same time migrate one after the other.

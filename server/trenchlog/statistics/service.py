@@ -42,7 +42,7 @@ def get_summary(session: RestrictedSession, project_id: UUID) -> ProjectSummary:
 
 
 def sum_groups(
-    rows: Sequence[Row[Any]], column_name: str, labels: Mapping[Any, str | None]
+    rows: Sequence[Row[*tuple[Any, ...]]], column_name: str, labels: Mapping[Any, str | None]
 ) -> list[StatisticsGroup]:
     """Sum `rows` by one of their grouping columns, largest group first."""
     weld_counts: Counter[object] = Counter()
@@ -67,7 +67,7 @@ def get_statistics(session: RestrictedSession, project_id: UUID) -> Statistics:
     time_zone = require_member(session, project_id).time_zone
     # A site has few combinations of these columns, so one scan serves all four groupings.
     dimensions = (Weld.welder_id, Weld.component_type, Weld.diameter_mm, Weld.unit_serial)
-    rows: Sequence[Row[Any]] = session.execute(
+    rows: Sequence[Row[*tuple[Any, ...]]] = session.execute(
         select(
             *dimensions,
             func.count().label("weld_count"),
