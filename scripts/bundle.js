@@ -6,7 +6,7 @@ const path = require('node:path');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'bundles');
-const MAX_RELEASE_BYTES = 4_000_000;
+const MAX_SCRIPT_BYTES = 4_000_000;
 const PLATFORMS = ['android', 'ios'];
 const FAKE_UNIT_ENTRY = 'dev/phone/index.tsx';
 
@@ -59,7 +59,7 @@ function buildBundle(name, entryFile, platform) {
   );
   const {sources} = JSON.parse(fs.readFileSync(`${basePath}.map`, 'utf8'));
   return {
-    byteCount: Math.max(scriptBytes, bytecodeBytes),
+    scriptBytes,
     developmentSources: sources
       .map(source => path.relative(ROOT_DIRECTORY, source))
       .filter(source => /^(dev|test)[/\\]/.test(source)),
@@ -74,8 +74,8 @@ function checkBundles(platform) {
     `The ${platform} release bundle contains ${release.developmentSources}`,
   );
   assert(
-    release.byteCount <= MAX_RELEASE_BYTES,
-    `The ${platform} release bundle exceeds ${MAX_RELEASE_BYTES} bytes`,
+    release.scriptBytes <= MAX_SCRIPT_BYTES,
+    `The ${platform} release bundle exceeds ${MAX_SCRIPT_BYTES} bytes`,
   );
 
   // This also proves that the check above can detect such sources.

@@ -15,7 +15,8 @@ function IconMarker({marker}: {marker: MapMarker}) {
       coordinate={{latitude: marker.lat, longitude: marker.lng}}
       anchor={CENTER_ANCHOR}
       zIndex={marker.zIndex}
-      aria-label={marker.accessibilityLabel}
+      // Marker passes its props straight to a native view, which knows no aria-label.
+      accessibilityLabel={marker.accessibilityLabel}
       onPress={marker.onPress}
       // Tracking would rasterize every marker on every frame.
       tracksViewChanges={false}

@@ -12,7 +12,9 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   }),
 }));
 jest.mock('react-native-keychain', () => ({
-  ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly'},
+  ACCESSIBLE: {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
+  },
   STORAGE_TYPE: {},
   getGenericPassword: async ({service}) => mockKeychain.get(service) ?? false,
   resetGenericPassword: async ({service}) => mockKeychain.delete(service),
