@@ -3,6 +3,7 @@ import type {Services} from './createServices';
 import type {Unsubscribe} from './device/subscription';
 import {DraftService} from './draft/DraftService';
 import {queryKeys} from './queries/queryKeys';
+import {applyWeldUpdate} from './queries/weldUpdates';
 import {createSyncEngine, type SyncEngine} from './sync/syncEngine';
 
 /** What belongs to one signed-in user. */
@@ -34,9 +35,7 @@ export function createUserServices(
     if (session.store.getState().user?.id !== userId) {
       return;
     }
-    if ('photos' in weld) {
-      queryClient.setQueryData(queryKeys.weld(weld.projectId, weld.id), weld);
-    }
+    applyWeldUpdate(queryClient, weld);
     void queryClient.invalidateQueries({queryKey: queryKeys.projects});
   }
 

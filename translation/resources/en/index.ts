@@ -2,3 +2,4 @@ export {auth} from './auth';
 export {common} from './common';
 export {errors} from './errors';
 export {projects} from './projects';
+export {welds} from './welds';

@@ -1,0 +1,175 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
+
+import type {Weld} from '../../models/api';
+import {createStyles, useTheme} from '../../stylesheets/theme';
+import {RADIUS} from '../../stylesheets/tokens';
+import {useFormat} from '../../translation/useFormat';
+import {Text} from '../ui/Text';
+
+const HEIGHT = 150;
+const FITTING_WIDTH = 120;
+const PIPE_TOP = 76;
+const PIPE_HEIGHT = 38;
+const COIL_XS = [11, 18, 25, 32, 39, 46, 74, 81, 88, 95, 102, 109];
+const COIL_YS = [PIPE_TOP - 4, PIPE_TOP + PIPE_HEIGHT + 4];
+/** The values have fixed positions on the drawing, which leaves little room to grow. */
+const MAX_FONT_SCALE = 1.15;
+
+type Props = {
+  weld: Pick<
+    Weld,
+    'ambientTempC' | 'diameterMm' | 'durationS' | 'energyKJ' | 'nominalVoltageV'
+  >;
+};
+
+/** A section through an electrofusion joint, with the unit's values drawn on it. */
+export function JointSchematic({weld}: Props) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatNumber} = useFormat();
+  const formatValue = (value: number | null, unit: string) =>
+    value === null ? null : `${formatNumber(value)} ${unit}`;
+  const voltage = formatValue(weld.nominalVoltageV, 'V');
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.pipe} />
+      <Fitting />
+      <View style={styles.voltage}>
+        <Text
+          variant="heading"
+          aria-label={`${t('welds.voltage')} ${voltage}`}
+          allowFontScaling={false}
+        >
+          {voltage}
+        </Text>
+      </View>
+      <View style={[styles.values, styles.upperValues]}>
+        <Reading
+          label={t('welds.fusionTime')}
+          value={formatValue(weld.durationS, 's')}
+        />
+        <Reading
+          align="right"
+          label={t('welds.energy')}
+          value={formatValue(weld.energyKJ, 'kJ')}
+        />
+      </View>
+      <View style={[styles.values, styles.lowerValues]}>
+        <Reading
+          isOnPipe
+          label={t('welds.diameter')}
+          value={weld.diameterMm === null ? null : `Ø ${weld.diameterMm} mm`}
+        />
+        <Reading
+          isOnPipe
+          align="right"
+          label={t('welds.ambient')}
+          value={formatValue(weld.ambientTempC, '°C')}
+        />
+      </View>
+    </View>
+  );
+}
+
+function Fitting() {
+  const {colors} = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg width={FITTING_WIDTH} height={HEIGHT}>
+        <Rect
+          x={58}
+          y={PIPE_TOP}
+          width={4}
+          height={PIPE_HEIGHT}
+          fill={colors.surface}
+        />
+        <G fill={colors.accent}>
+          <Rect y={PIPE_TOP - 13} width={FITTING_WIDTH} height={13} rx={4} />
+          <Rect
+            y={PIPE_TOP + PIPE_HEIGHT}
+            width={FITTING_WIDTH}
+            height={13}
+            rx={4}
+          />
+          <Rect x={12} y={50} width={9} height={16} rx={3} />
+          <Rect x={99} y={50} width={9} height={16} rx={3} />
+        </G>
+        <Path
+          d="M16.5 50V36q0-8 8-8h3M103.5 50V36q0-8-8-8h-3"
+          fill="none"
+          stroke={colors.accent}
+          strokeWidth={2}
+        />
+        <G fill={colors.create}>
+          {COIL_YS.flatMap(y =>
+            COIL_XS.map(x => <Circle key={`${x} ${y}`} cx={x} cy={y} r={2} />),
+          )}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+type ReadingProps = {
+  label: string;
+  value: string | null;
+  align?: 'right';
+  isOnPipe?: boolean;
+};
+
+function Reading({label, value, align, isOnPipe = false}: ReadingProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible style={isOnPipe && styles.onPipe}>
+      <Text
+        variant="captionStrong"
+        color="accent"
+        align={align}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {label}
+      </Text>
+      <Text
+        variant="heading"
+        align={align}
+        aria-label={value === null ? t('welds.notRecorded') : undefined}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {value ?? '–'}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  card: {
+    height: HEIGHT,
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+  },
+  pipe: {
+    position: 'absolute',
+    top: PIPE_TOP,
+    width: '100%',
+    height: PIPE_HEIGHT,
+    opacity: 0.28,
+    backgroundColor: colors.accent,
+  },
+  voltage: {position: 'absolute', top: 17},
+  values: {
+    position: 'absolute',
+    left: 14,
+    right: 14,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  upperValues: {top: 12},
+  lowerValues: {top: PIPE_TOP + 8},
+  onPipe: {flexDirection: 'column-reverse', gap: 18},
+}));

@@ -1,0 +1,125 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Weld} from '../../models/api';
+import type {SyncState} from '../../models/syncQueue';
+import {getOutcome, isPositionInaccurate} from '../../models/weld';
+import {useFormat} from '../../translation/useFormat';
+import {FittingDrawing} from '../ui/FittingDrawing';
+import {IconLine, ListRow} from '../ui/ListRow';
+import {Text} from '../ui/Text';
+import {Tile} from '../ui/Tile';
+import {OutcomeBadge} from './OutcomeBadge';
+import {SYNC_STATE_STYLES} from './syncStateStyles';
+import {useComponentName} from './useComponentName';
+import {useCoolingEnd} from './useCoolingEnd';
+
+type Props = {
+  weld: Weld;
+  timeZone: string;
+  /** Omitted for a weld that is not in this phone's queue. */
+  syncState?: SyncState;
+  onPress?: (weldId: string) => void;
+};
+
+export const WeldRow = memo(function Row({
+  weld,
+  timeZone,
+  syncState,
+  onPress,
+}: Props) {
+  const {t} = useTranslation();
+  const {formatNumber, formatTime} = useFormat(timeZone);
+  const getComponentName = useComponentName();
+  const welderName = weld.welderName ?? t('common.formerMember');
+  return (
+    <ListRow
+      leading={<WeldTile weld={weld} />}
+      title={getComponentName(weld)}
+      subtitle={`${formatTime(weld.startedAt)} · ${welderName}`}
+      trailing={
+        <>
+          <OutcomeBadge outcome={getOutcome(weld)} errorCode={weld.errorCode} />
+          <Text variant="detail" color="secondary" align="right">
+            {`${formatNumber(weld.nominalVoltageV)} V · ${weld.durationS} s`}
+          </Text>
+        </>
+      }
+      onPress={onPress && (() => onPress(weld.id))}
+    >
+      <StatusLines weld={weld} timeZone={timeZone} syncState={syncState} />
+    </ListRow>
+  );
+});
+
+export function WeldTile({
+  weld,
+}: {
+  weld: Pick<Weld, 'componentType' | 'unitWeldNo'>;
+}) {
+  return (
+    <Tile>
+      <FittingDrawing componentType={weld.componentType} width={48} />
+      <Text
+        variant="heading"
+        color="accent"
+        allowFontScaling={false}
+        adjustsFontSizeToFit
+        numberOfLines={1}
+      >
+        {weld.unitWeldNo}
+      </Text>
+    </Tile>
+  );
+}
+
+function StatusLines({weld, timeZone, syncState}: Omit<Props, 'onPress'>) {
+  const {t} = useTranslation();
+  const {formatTime} = useFormat(timeZone);
+  const coolingEndMs = useCoolingEnd(weld);
+  return (
+    <>
+      {syncState && (
+        <IconLine
+          isStrong
+          icon={SYNC_STATE_STYLES[syncState].icon}
+          color={SYNC_STATE_STYLES[syncState].tone}
+          text={t(`welds.syncStates.${syncState}`)}
+        />
+      )}
+      {!syncState && weld.receivedPhotoCount < weld.photoCount && (
+        <IconLine
+          isStrong
+          icon={ImageIcon}
+          text={t('welds.photosReceived', {
+            received: weld.receivedPhotoCount,
+            count: weld.photoCount,
+          })}
+        />
+      )}
+      {coolingEndMs !== null && (
+        <IconLine
+          isStrong
+          icon={Snowflake}
+          color="accent"
+          text={t('welds.coolingUntil', {time: formatTime(coolingEndMs)})}
+        />
+      )}
+      {isPositionInaccurate(weld.gpsAccuracyM) && (
+        <IconLine
+          isStrong
+          icon={LocateOff}
+          color="warning"
+          text={t('welds.inaccuratePosition', {
+            accuracy: Math.ceil(weld.gpsAccuracyM ?? 0),
+          })}
+        />
+      )}
+      {weld.note !== null && <IconLine icon={StickyNote} text={weld.note} />}
+    </>
+  );
+}

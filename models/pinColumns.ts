@@ -1,0 +1,33 @@
+import type {Pins, Weld} from './api';
+import {getOutcome} from './weld';
+
+/** Returns `pins` itself unless `weld` adds a pin or invalidates one. */
+export function upsertPin(pins: Pins, weld: Weld): Pins {
+  const {lat, lng} = weld;
+  if (lat === null || lng === null) {
+    return pins;
+  }
+  const index = pins.ids.indexOf(weld.id);
+  if (index !== -1) {
+    if (weld.status === 'valid' || pins.outcomes[index] === 'invalid') {
+      return pins;
+    }
+    const outcomes = [...pins.outcomes];
+    outcomes[index] = 'invalid';
+    return {...pins, outcomes};
+  }
+
+  const barcodes = pins.barcodes.includes(weld.barcode)
+    ? pins.barcodes
+    : [...pins.barcodes, weld.barcode];
+  return {
+    ...pins,
+    barcodes,
+    ids: [...pins.ids, weld.id],
+    lats: [...pins.lats, lat],
+    lngs: [...pins.lngs, lng],
+    accuraciesM: [...pins.accuraciesM, weld.gpsAccuracyM],
+    outcomes: [...pins.outcomes, getOutcome(weld)],
+    barcodeIndexes: [...pins.barcodeIndexes, barcodes.indexOf(weld.barcode)],
+  };
+}

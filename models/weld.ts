@@ -1,0 +1,53 @@
+import type {Weld} from './api';
+import type {Position} from './geo';
+
+export type Outcome = Weld['result'] | 'invalid';
+export type CountedOutcome = Exclude<Outcome, 'aborted'>;
+
+type Verdict = Pick<Weld, 'result'> & Partial<Pick<Weld, 'status'>>;
+
+export const MAX_GOOD_ACCURACY_M = 25;
+
+/** An invalidation overrides the unit's result. */
+export function getOutcome({result, status}: Verdict): Outcome {
+  return status === 'invalid' ? 'invalid' : result;
+}
+
+/** Aborted welds count and filter as failed. */
+export function getCountedOutcome(weld: Verdict): CountedOutcome {
+  const outcome = getOutcome(weld);
+  return outcome === 'aborted' ? 'failed' : outcome;
+}
+
+export function isPositionInaccurate(accuracyM: number | null): boolean {
+  return accuracyM !== null && accuracyM > MAX_GOOD_ACCURACY_M;
+}
+
+export function getPosition({
+  lat,
+  lng,
+}: Pick<Weld, 'lat' | 'lng'>): Position | null {
+  return lat === null || lng === null ? null : {lat, lng};
+}
+
+/** Cooling starts when the fusion ends. Null if the unit sent no cooling time. */
+export function getCoolingEndMs({
+  startedAt,
+  durationS,
+  coolingTimeS,
+}: Pick<Weld, 'startedAt' | 'durationS' | 'coolingTimeS'>): number | null {
+  return coolingTimeS === null
+    ? null
+    : Date.parse(startedAt) + (durationS + coolingTimeS) * 1000;
+}
+
+/**
+ * Responses and live events arrive in any order. Photos and an invalidation are
+ * never taken back, so a copy that lacks them is the older one.
+ */
+export function isOlderCopy(weld: Weld, other: Weld): boolean {
+  return (
+    weld.receivedPhotoCount < other.receivedPhotoCount ||
+    (weld.status === 'valid' && other.status === 'invalid')
+  );
+}
