@@ -9,6 +9,11 @@ export function findLink(message: MailMessage): string | undefined {
   return message.text.match(/https?:\/\/\S+/)?.[0];
 }
 
+/** Returns the path at which the preview opens the screen that `link` leads to. */
+export function getDeepLinkPath(link: string): string {
+  return new URL(link).pathname.replace(/^\/api/, '');
+}
+
 /** Returns the newest message first. */
 export async function fetchMessages(
   mailboxUrl: string,

@@ -1,6 +1,11 @@
 import {useEffect, useState} from 'react';
 
-import {findLink, findSignInCode, type MailMessage} from '../../mail';
+import {
+  findLink,
+  findSignInCode,
+  getDeepLinkPath,
+  type MailMessage,
+} from '../../mail';
 import type {Backend} from '../backend';
 import {restartApp} from '../restartApp';
 import {Section} from './controls';
@@ -55,8 +60,4 @@ export function MailSection({backend}: {backend: Backend}) {
       )}
     </Section>
   );
-}
-
-function getDeepLinkPath(inviteLink: string): string {
-  return new URL(inviteLink).pathname.replace(/^\/api/, '');
 }
