@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ProjectsHeader} from '../components/projects/ProjectsHeader';
 import {ProjectsScreen} from '../components/projects/ProjectsScreen';
+import {OfflineNotice} from '../components/sync/OfflineNotice';
 import type {ProjectsTabParams} from './routes';
 import {createTabOptions, renderTabBar} from './TabBar';
 
@@ -15,6 +16,7 @@ export function ProjectsTabs() {
   return (
     <>
       <ProjectsHeader />
+      <OfflineNotice />
       <Tabs.Navigator tabBar={renderTabBar}>
         <Tabs.Screen
           name="Active"

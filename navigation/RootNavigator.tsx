@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {ProjectFormScreen} from '../components/projects/ProjectFormScreen';
 import {ProjectInfoScreen} from '../components/projects/ProjectInfoScreen';
+import {useSyncBanners} from '../components/sync/useSyncBanners';
 import {ProjectsTabs} from './ProjectsTabs';
 import {ProjectTabs} from './ProjectTabs';
 import type {RootStackParams} from './routes';
@@ -16,6 +17,7 @@ const TASK_OPTIONS = {
 
 /** The screens of a signed-in user. */
 export function RootNavigator() {
+  useSyncBanners();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Projects" component={ProjectsTabs} />

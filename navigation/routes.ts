@@ -16,6 +16,7 @@ export type ProjectTabParams = {
 export type RootStackParams = {
   Projects: NavigatorScreenParams<ProjectsTabParams> | undefined;
   ProjectForm: {projectId: string} | undefined;
+  SyncQueue: undefined;
   ProjectInfo: {projectId: string};
   Project: {projectId: string; screen?: keyof ProjectTabParams};
 };

@@ -3,7 +3,8 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, render} from '@testing-library/react-native';
 import i18next from 'i18next';
 import type {ReactElement} from 'react';
-import {NotifierWrapper} from 'react-native-notifier';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {NotifierRoot} from 'react-native-notifier';
 
 import {
   ServicesProvider,
@@ -46,8 +47,8 @@ export async function renderScreen(
   }
 
   render(
-    <ServicesProvider services={services}>
-      <NotifierWrapper>
+    <GestureHandlerRootView>
+      <ServicesProvider services={services}>
         <UserServicesProvider>
           <NavigationContainer
             onUnhandledAction={action => unhandledActions.push(action)}
@@ -61,8 +62,9 @@ export async function renderScreen(
             </Stack.Navigator>
           </NavigationContainer>
         </UserServicesProvider>
-      </NotifierWrapper>
-    </ServicesProvider>,
+        <NotifierRoot />
+      </ServicesProvider>
+    </GestureHandlerRootView>,
   );
   await act(flushPromises);
   await act(flushPromises);

@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {canManageProject} from '../../models/permissions';
+import {OfflineNotice} from '../sync/OfflineNotice';
 import {Header} from '../ui/Header';
 import {IconButton} from '../ui/IconButton';
 import {Menu, type MenuItem} from '../ui/Menu';
@@ -50,6 +51,7 @@ export function ProjectHeader() {
           </>
         }
       />
+      <OfflineNotice />
       {isMenuOpen && (
         <Menu
           title={project.name}

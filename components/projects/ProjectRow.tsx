@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Project} from '../../models/api';
 import {useFormat} from '../../translation/useFormat';
+import {SyncBadge} from '../sync/SyncBadge';
 import {IconLine, ListRow} from '../ui/ListRow';
 import {Text} from '../ui/Text';
 import {Tile} from '../ui/Tile';
@@ -26,6 +27,7 @@ export function ProjectRow({project}: {project: Project}) {
         <Text variant="detail" color="secondary">
           {lastActivityText}
         </Text>
+        <SyncBadge projectId={project.id} />
       </View>
     </ListRow>
   );

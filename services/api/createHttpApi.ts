@@ -3,11 +3,18 @@ import {createAuthApi} from './endpoints/auth';
 import {createProjectsApi} from './endpoints/projects';
 import {createUsersApi} from './endpoints/users';
 import {createWeldsApi} from './endpoints/welds';
-import {createHttpClient} from './httpClient';
+import {createHttpClient, type FetchRequest} from './httpClient';
 
-export function createHttpApi(baseUrl: string): CreateApi {
+export function createHttpApi(
+  baseUrl: string,
+  fetchRequest: FetchRequest = request => fetch(request),
+): CreateApi {
   return context => {
-    const http = createHttpClient(baseUrl.replace(/\/$/, ''), context);
+    const http = createHttpClient(
+      baseUrl.replace(/\/$/, ''),
+      context,
+      fetchRequest,
+    );
     return {
       auth: createAuthApi(http),
       projects: createProjectsApi(http),

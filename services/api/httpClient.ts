@@ -12,6 +12,8 @@ import type {paths} from './schema.generated';
 export const REQUEST_TIMEOUT_MS = 20_000;
 export const TRANSFER_STALL_TIMEOUT_MS = 30_000;
 
+export type FetchRequest = (request: Request) => Promise<Response>;
+
 type Call<Data> = (
   client: Client<paths>,
 ) => Promise<{data?: Data; error?: unknown; response: Response}>;
@@ -49,6 +51,7 @@ function createResponseError(status: number, body: unknown): ApiError {
 export function createHttpClient(
   baseUrl: string,
   {credentials, device, getLanguage, serverClock}: ApiContext,
+  fetchRequest: FetchRequest,
 ): HttpClient {
   function createHeaders(accessToken?: string): Record<string, string> {
     return {
@@ -67,6 +70,7 @@ export function createHttpClient(
       return await call(
         createClient<paths>({
           baseUrl,
+          fetch: fetchRequest,
           headers: createHeaders(accessToken),
           signal: controller.signal,
         }),

@@ -3,3 +3,4 @@ export {common} from './common';
 export {errors} from './errors';
 export {projects} from './projects';
 export {welds} from './welds';
+export {sync} from './sync';
