@@ -33,6 +33,11 @@ export interface HttpClient extends Authorizer {
 
 const jsonObjectSchema = z.record(z.string(), z.unknown());
 
+const tokenPairSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+});
+
 const errorBodySchema = z.object({
   code: z.custom<ServerErrorCode>(code => typeof code === 'string'),
   message: z.string(),
@@ -120,9 +125,18 @@ export function createHttpClient(
     return json;
   }
 
-  const {runAuthorized} = createAuthorizer(credentials, refreshToken =>
-    sendOnce(client => client.POST('/auth/refresh', {body: {refreshToken}})),
-  );
+  async function requestTokens(refreshToken: string) {
+    const body = await sendOnce(client =>
+      client.POST('/auth/refresh', {body: {refreshToken}}),
+    );
+    const {data: tokens} = tokenPairSchema.safeParse(body);
+    if (!tokens) {
+      throw new ApiError('invalid_response');
+    }
+    return tokens;
+  }
+
+  const {runAuthorized} = createAuthorizer(credentials, requestTokens);
 
   return {
     baseUrl,

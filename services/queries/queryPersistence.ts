@@ -29,6 +29,9 @@ const storedQuerySchema = z.object({
   data: z.unknown(),
 });
 
+const isWeldDetail = (query: {queryKey: unknown[]} | null) =>
+  query?.queryKey[2] === 'weld';
+
 function keepNewestPages({pages, pageParams}: InfiniteData<Page<Weld>>) {
   let weldCount = 0;
   const keptPages = pages.filter(page => {
@@ -90,8 +93,11 @@ export function createQueryPersistence(
         return {name, query, length: text?.length ?? 0};
       }),
     );
+    // Weld details are evicted first, and the oldest of each kind before others.
     entries.sort(
-      (a, b) => (b.query?.updatedAt ?? 0) - (a.query?.updatedAt ?? 0),
+      (a, b) =>
+        Number(isWeldDetail(a.query)) - Number(isWeldDetail(b.query)) ||
+        (b.query?.updatedAt ?? 0) - (a.query?.updatedAt ?? 0),
     );
     let totalLength = 0;
     for (const [index, {name, query, length}] of entries.entries()) {

@@ -154,15 +154,18 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   };
 }
 
-/** Counts records and photos. Unreadable entries belong to no known project. */
+/**
+ * Counts records and photos. An unreadable entry or queue counts as one item of
+ * no known project, so that it is never taken for an empty queue.
+ */
 export function countUnsentItems(
-  {entries, unreadableIds}: QueueState,
+  {entries, hasLoadFailed, unreadableIds}: QueueState,
   projectId?: string,
 ): number {
   return entries
     .filter(({input}) => !projectId || input.projectId === projectId)
     .reduce(
       (count, entry) => count + getUnsentItems(entry).length,
-      projectId ? 0 : unreadableIds.length,
+      projectId ? 0 : unreadableIds.length + Number(hasLoadFailed),
     );
 }
