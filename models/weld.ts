@@ -14,9 +14,12 @@ export function getOutcome({result, status}: Verdict): Outcome {
 }
 
 /** Aborted welds count and filter as failed. */
-export function getCountedOutcome(weld: Verdict): CountedOutcome {
-  const outcome = getOutcome(weld);
+export function toCountedOutcome(outcome: Outcome): CountedOutcome {
   return outcome === 'aborted' ? 'failed' : outcome;
+}
+
+export function getCountedOutcome(weld: Verdict): CountedOutcome {
+  return toCountedOutcome(getOutcome(weld));
 }
 
 export function isPositionInaccurate(accuracyM: number | null): boolean {

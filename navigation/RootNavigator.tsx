@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {MapSpotScreen} from '../components/map/MapSpotScreen';
 import {ProjectFormScreen} from '../components/projects/ProjectFormScreen';
 import {ProjectInfoScreen} from '../components/projects/ProjectInfoScreen';
 import {useSyncBanners} from '../components/sync/useSyncBanners';
@@ -23,6 +24,7 @@ export function RootNavigator() {
       <Stack.Screen name="Projects" component={ProjectsTabs} />
       <Stack.Screen name="Project" component={ProjectTabs} />
       <Stack.Screen name="ProjectInfo" component={ProjectInfoScreen} />
+      <Stack.Screen name="MapSpot" component={MapSpotScreen} />
 
       <Stack.Group screenOptions={TASK_OPTIONS}>
         <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />

@@ -18,6 +18,7 @@ export type RootStackParams = {
   ProjectForm: {projectId: string} | undefined;
   SyncQueue: undefined;
   ProjectInfo: {projectId: string};
+  MapSpot: {projectId: string; weldIds: string[]};
   Project: {projectId: string; screen?: keyof ProjectTabParams};
 };
 

@@ -78,6 +78,9 @@ export const SOLID_COLORS: Record<Tone, string> = {
   neutral: lightColors.secondary,
 };
 
+/** The area in which a weld with an inaccurate position may lie. */
+export const ACCURACY_FILL_COLOR = 'rgba(168, 101, 0, 0.16)';
+
 export const TYPOGRAPHY = {
   display: {fontSize: 34, lineHeight: 40, fontWeight: '800'},
   title: {fontSize: 24, lineHeight: 30, fontWeight: '700'},

@@ -11,6 +11,7 @@ import {DatePicker} from './DatePicker';
 import {files} from './files';
 import {fileTransfer} from './fileTransfer';
 import {location} from './location';
+import {MapView} from './MapView';
 import {permissions} from './permissions';
 import {PhotoCameraView} from './PhotoCameraView';
 import {ScannerView} from './ScannerView';
@@ -47,7 +48,7 @@ export function createPreviewDevice(): Device {
     shareSheet,
     storage,
     DatePicker,
-    MapView: null,
+    MapView,
     PhotoCameraView,
     ScannerView,
   };

@@ -4,3 +4,4 @@ export {errors} from './errors';
 export {projects} from './projects';
 export {welds} from './welds';
 export {sync} from './sync';
+export {map} from './map';

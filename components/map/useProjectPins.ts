@@ -1,0 +1,23 @@
+import {useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+
+import {listPins} from '../../models/mapPins';
+import {getPinsQuery} from '../../services/queries/welds';
+import {useServices} from '../ServicesContext';
+import {useQueuedWelds} from '../sync/useQueuedWelds';
+
+/** The project's pins, with those of this phone's unsent welds. */
+export function useProjectPins(projectId: string) {
+  const {api} = useServices();
+  const query = useQuery(getPinsQuery(api, projectId));
+  const queuedWelds = useQueuedWelds(projectId);
+  const pins = useMemo(
+    () =>
+      listPins(
+        query.data,
+        queuedWelds.map(({weld}) => weld),
+      ),
+    [query.data, queuedWelds],
+  );
+  return {query, pins};
+}
