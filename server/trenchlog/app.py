@@ -15,6 +15,7 @@ from trenchlog.auth.router import router as auth_router
 from trenchlog.components.router import router as components_router
 from trenchlog.config import get_settings
 from trenchlog.errors import ErrorResponse, register_error_handlers
+from trenchlog.exports.router import router as exports_router
 from trenchlog.live.hub import LiveHub
 from trenchlog.live.router import router as live_router
 from trenchlog.live.schemas import LiveAuthentication, LiveEvent
@@ -33,6 +34,7 @@ ROUTERS = [
     projects_router,
     components_router,
     statistics_router,
+    exports_router,
     live_router,
     auth_router,
     users_router,

@@ -39,6 +39,9 @@ class ErrorCode(StrEnum):
     NOT_WELD_AUTHOR = "not_weld_author"
     PHOTO_CONFLICT = "photo_conflict"
     PHOTO_LIMIT_REACHED = "photo_limit_reached"
+    DATE_RANGE_REVERSED = "date_range_reversed"
+    INVALID_DELIMITER = "invalid_delimiter"
+    EXPORT_TOO_LARGE = "export_too_large"
     INVALID_IMAGE = "invalid_image"
     IMAGE_TOO_LARGE = "image_too_large"
 
@@ -67,6 +70,12 @@ STATUS_AND_MESSAGE: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.NOT_WELD_AUTHOR: (403, "Only the author of a weld can add its photos."),
     ErrorCode.PHOTO_CONFLICT: (409, "The photo id exists with another file or weld."),
     ErrorCode.PHOTO_LIMIT_REACHED: (409, "The weld already has photoCount photos."),
+    ErrorCode.DATE_RANGE_REVERSED: (422, "The date `from` is later than the date `to`."),
+    ErrorCode.INVALID_DELIMITER: (
+        422,
+        "The delimiter must be a tab or one ASCII punctuation character other than a quote.",
+    ),
+    ErrorCode.EXPORT_TOO_LARGE: (422, "The export exceeds the weld limit; narrow the dates."),
     ErrorCode.INVALID_IMAGE: (422, "The file is not a complete JPEG image."),
     ErrorCode.IMAGE_TOO_LARGE: (422, "The image exceeds the pixel limit."),
 }

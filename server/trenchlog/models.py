@@ -3,6 +3,7 @@
 from trenchlog.auth.models import AuthSession, SignInCode
 from trenchlog.components.models import Component
 from trenchlog.database import Base
+from trenchlog.exports.models import ExportJob
 from trenchlog.photos.models import Photo
 from trenchlog.projects.models import Membership, Project, ProjectParticipant
 from trenchlog.users.models import User
@@ -12,6 +13,7 @@ __all__ = [
     "AuthSession",
     "Base",
     "Component",
+    "ExportJob",
     "Membership",
     "Photo",
     "Project",

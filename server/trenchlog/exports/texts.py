@@ -1,0 +1,3 @@
+from trenchlog.translation import Catalogue
+
+CATALOGUE = Catalogue("trenchlog.exports")

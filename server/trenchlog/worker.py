@@ -1,0 +1,42 @@
+"""The Celery application. Run it with `celery --app trenchlog.worker worker --beat`."""
+
+from celery import Celery
+from celery.schedules import crontab
+
+import trenchlog.models  # noqa: F401 - foreign keys resolve only once every table is imported
+from trenchlog.config import get_settings
+from trenchlog.redis_client import REDIS_TIMEOUT_S
+
+TASK_MODULES = ["trenchlog.exports.tasks"]
+
+BEAT_SCHEDULE = {
+    "fail-stale-exports": {"task": "exports.fail_stale_jobs", "schedule": crontab()},
+    "purge-exports": {"task": "exports.purge_expired_jobs", "schedule": crontab(minute="*/10")},
+}
+
+TASK_TIME_LIMIT_S = 20 * 60
+
+celery_app = Celery("trenchlog", include=TASK_MODULES)
+# Read on first use, so that importing this module needs no environment.
+celery_app.add_defaults(lambda: {"broker_url": get_settings().redis_url})
+celery_app.conf.update(
+    beat_schedule=BEAT_SCHEDULE,
+    # Crontab entries need no record of their last run, so beat writes no state file.
+    beat_scheduler="celery.beat:Scheduler",
+    broker_connection_max_retries=None,
+    broker_transport_options={
+        # Redis redelivers an unacknowledged task after this time, even if it is still running.
+        "visibility_timeout": 2 * TASK_TIME_LIMIT_S,
+        # A request that publishes a task fails quickly while Redis is down.
+        "socket_connect_timeout": REDIS_TIMEOUT_S,
+        "max_retries": 0,
+    },
+    # An interrupted task is delivered again, so every task must be idempotent.
+    task_acks_late=True,
+    task_ignore_result=True,
+    task_soft_time_limit=TASK_TIME_LIMIT_S - 30,
+    task_time_limit=TASK_TIME_LIMIT_S,
+    worker_prefetch_multiplier=1,
+    # In KiB. Python keeps the memory of a large PDF, so such a process is replaced afterwards.
+    worker_max_memory_per_child=300 * 1024,
+)
