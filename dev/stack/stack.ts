@@ -1,5 +1,7 @@
 import {spawnSync} from 'node:child_process';
+import {once} from 'node:events';
 import {existsSync} from 'node:fs';
+import {createServer} from 'node:net';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 
@@ -7,19 +9,30 @@ import concurrently from 'concurrently';
 
 import {ROOT_DIRECTORY, type StackConfig} from './stackConfig';
 
-const PYTHON = 'server/.venv/bin/python';
+export const PYTHON = 'server/.venv/bin/python';
 const POLL_INTERVAL_MS = 250;
 
 export const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel warn';
 
-export function exitWithError(message: string): never {
+function exitWithError(message: string): never {
   console.error(message);
   process.exit(1);
 }
 
+async function isPortAvailable(port: number): Promise<boolean> {
+  const server = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(server, 'listening');
+  } catch {
+    return false;
+  }
+  await once(server.close(), 'close');
+  return true;
+}
+
 /** The database, API, worker, mail sink and preview of one configuration. */
 export function createStack(config: StackConfig, secretKey: string) {
-  const {ports, dataDirectory} = config;
+  const {ports, dataDirectory, variablePrefix} = config;
   const env = {
     ...process.env,
     PORT: String(ports.preview),
@@ -38,14 +51,25 @@ export function createStack(config: StackConfig, secretKey: string) {
     SMTP_PASSWORD: '',
   };
 
-  /** Ends this process with `failureHint` if the script fails. */
-  function runPython(args: string[], failureHint: string, input = '') {
+  async function checkPrerequisites() {
     if (!existsSync(path.join(ROOT_DIRECTORY, PYTHON))) {
       exitWithError(
         "The server's packages are missing. Run: poetry -C server install",
       );
     }
-    const {status} = spawnSync(PYTHON, args, {
+    for (const port of Object.values(ports)) {
+      if (!(await isPortAvailable(port))) {
+        exitWithError(
+          `Port ${port} is not available. Set ${variablePrefix}PORT to the first of four free ports.`,
+        );
+      }
+    }
+  }
+
+  /** Ends this process with `failureHint` if `command` fails. */
+  function runCommand(command: string, failureHint: string, input = '') {
+    const {status} = spawnSync(command, {
+      shell: true,
       cwd: ROOT_DIRECTORY,
       env,
       input,
@@ -57,14 +81,12 @@ export function createStack(config: StackConfig, secretKey: string) {
   }
 
   function prepareDatabase({dropExisting}: {dropExisting: boolean}) {
-    runPython(
-      [
-        'dev/stack/prepare_services.py',
-        ...(dropExisting ? ['--drop-existing'] : []),
-      ],
-      `The addresses are ${config.variablePrefix}DATABASE_URL and ${config.variablePrefix}REDIS_URL. "npm run demo" needs neither service.`,
+    const options = dropExisting ? '--drop-existing' : '';
+    runCommand(
+      `${PYTHON} dev/stack/prepare_services.py ${options}`,
+      `The addresses are ${variablePrefix}DATABASE_URL and ${variablePrefix}REDIS_URL. "npm run demo" needs neither service.`,
     );
-    runPython(['-m', 'trenchlog', 'migrate'], 'The migration failed.');
+    runCommand(`${PYTHON} -m trenchlog migrate`, 'The migration failed.');
   }
 
   /** Runs until one process ends or a signal arrives, then stops all of them. */
@@ -75,9 +97,15 @@ export function createStack(config: StackConfig, secretKey: string) {
       preview: previewCommand,
     };
     const {result} = concurrently(
-      Object.entries(commands).map(([name, command]) => ({name, command, env})),
+      Object.entries(commands).map(([name, command]) => ({
+        name,
+        command: `exec ${command}`,
+        env,
+      })),
       {
         cwd: ROOT_DIRECTORY,
+        // Ctrl-C reaches each process directly; a second SIGINT would abort its shutdown.
+        kill: pid => process.kill(pid, 'SIGTERM'),
         killOthersOn: ['success', 'failure'],
         padPrefix: true,
         prefixColors: ['auto'],
@@ -102,5 +130,11 @@ export function createStack(config: StackConfig, secretKey: string) {
     }
   }
 
-  return {runPython, prepareDatabase, startProcesses, waitUntilReady};
+  return {
+    checkPrerequisites,
+    runCommand,
+    prepareDatabase,
+    startProcesses,
+    waitUntilReady,
+  };
 }

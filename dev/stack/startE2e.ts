@@ -9,14 +9,14 @@ async function startE2e() {
   const {dataDirectory} = e2eConfig;
   // Rate-limit counters are keyed by the secret, so a new one starts them at zero.
   const stack = createStack(e2eConfig, randomBytes(32).toString('hex'));
+  await stack.checkPrerequisites();
   stack.prepareDatabase({dropExisting: true});
   rmSync(dataDirectory, {recursive: true, force: true});
 
   const outputDirectory = path.join(dataDirectory, 'preview');
   const options = `${VITE_OPTIONS} --outDir "${outputDirectory}"`;
-  stack.startProcesses(
-    `vite build ${options} --emptyOutDir && vite preview ${options}`,
-  );
+  stack.runCommand(`vite build ${options} --emptyOutDir`, 'The build failed.');
+  stack.startProcesses(`vite preview ${options}`);
   await stack.waitUntilReady();
   console.log('The end-to-end stack is ready');
 }

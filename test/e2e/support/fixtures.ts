@@ -34,7 +34,6 @@ export const test = base.extend<Fixtures>({
     await providePhone(await context.newPage(), provide);
     await context.close();
   },
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   manager: async ({}, provide) => provide(await Account.create()),
   project: async ({manager}, provide) => provide(await manager.createProject()),
   welder: async ({manager, project}, provide) =>
