@@ -6,6 +6,7 @@ TEST_REDIS_URL a Redis server. Tests share the database, so each creates its own
 
 import os
 import secrets
+import socket
 from uuid import uuid4
 
 import pytest
@@ -112,3 +113,11 @@ def outsider():
     account = factories.create_account(display_name="Otto Outsider")
     factories.create_project(account)
     return account
+
+
+@pytest.fixture
+def refusing_port():
+    """A loopback port that is reserved for the test and refuses connections."""
+    with socket.socket() as reserved:
+        reserved.bind(("127.0.0.1", 0))
+        yield reserved.getsockname()[1]

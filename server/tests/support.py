@@ -1,7 +1,11 @@
+import re
 import secrets
 import socket
 from email import message_from_bytes, policy
 from ipaddress import IPv4Address
+from uuid import uuid4
+
+from tests.factories import build_jpeg
 
 
 class Mailbox:
@@ -17,6 +21,9 @@ class Mailbox:
     def get_last_body(self, subtype="plain"):
         return self.messages[-1].get_body([subtype]).get_content()
 
+    def get_last_code(self):
+        return re.search(r"\b\d{6}\b", self.get_last_body())[0]
+
 
 def find_free_port():
     with socket.create_server(("127.0.0.1", 0)) as server:
@@ -29,3 +36,27 @@ def generate_client_address():
 
 def get_error(response):
     return response.status_code, response.json().get("code")
+
+
+def put_weld(client, account, body, weld_id=None):
+    return client.put(f"/welds/{weld_id or uuid4()}", json=body, headers=account.headers)
+
+
+def post_photo(client, account, weld_id, content=None, photo_id=None):
+    return client.post(
+        f"/welds/{weld_id}/photos",
+        data={"id": str(photo_id or uuid4()), "takenAt": "2026-07-01T10:00:00Z"},
+        files={"file": ("photo.jpg", build_jpeg() if content is None else content, "image/jpeg")},
+        headers=account.headers,
+    )
+
+
+def list_pages(client, account, path, **parameters):
+    """Follow nextCursor to the end and return the items of each page."""
+    pages = []
+    while True:
+        page = client.get(path, params=parameters, headers=account.headers).json()
+        pages.append(page["items"])
+        if page["nextCursor"] is None:
+            return pages
+        parameters["cursor"] = page["nextCursor"]

@@ -6,12 +6,8 @@ from sqlalchemy.exc import OperationalError
 
 from tests import factories
 from tests.factories import build_weld_body
-from tests.support import get_error
+from tests.support import get_error, put_weld
 from trenchlog.database import RestrictedSession
-
-
-def put_weld(client, account, body, weld_id=None):
-    return client.put(f"/welds/{weld_id or uuid4()}", json=body, headers=account.headers)
 
 
 def list_welds(client, account, project):

@@ -1,8 +1,8 @@
-import asyncio
 from contextlib import suppress
 from enum import IntEnum
 from uuid import UUID
 
+import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
@@ -35,7 +35,8 @@ class CloseCode(IntEnum):
 async def receive_claims(socket: WebSocket) -> TokenClaims:
     """Read the token from the first message, because a URL would put it into proxy logs."""
     try:
-        message = await asyncio.wait_for(socket.receive(), AUTHENTICATION_TIMEOUT_S)
+        with anyio.fail_after(AUTHENTICATION_TIMEOUT_S):
+            message = await socket.receive()
         if message["type"] == "websocket.disconnect":
             raise WebSocketDisconnect
         authentication = LiveAuthentication.model_validate_json(message.get("text") or "")
@@ -72,7 +73,7 @@ async def send_events(
 
 async def queue_heartbeats(listener: Listener) -> None:
     while True:
-        await asyncio.sleep(HEARTBEAT_INTERVAL_S)
+        await anyio.sleep(HEARTBEAT_INTERVAL_S)
         listener.deliver(HEARTBEAT_JSON)
 
 
@@ -85,10 +86,10 @@ async def wait_for_disconnect(socket: WebSocket) -> None:
 async def serve_socket(socket: WebSocket, project_id: UUID) -> None:
     claims = await receive_claims(socket)
     hub: LiveHub = socket.app.state.live_hub
-    async with hub.listen(project_id) as listener, asyncio.TaskGroup() as tasks:
-        tasks.create_task(send_events(socket, listener, claims, project_id))
-        tasks.create_task(queue_heartbeats(listener))
-        tasks.create_task(wait_for_disconnect(socket))
+    async with hub.listen(project_id) as listener, anyio.create_task_group() as tasks:
+        tasks.start_soon(send_events, socket, listener, claims, project_id)
+        tasks.start_soon(queue_heartbeats, listener)
+        tasks.start_soon(wait_for_disconnect, socket)
 
 
 @router.websocket("/projects/{projectId}/live")

@@ -1,0 +1,49 @@
+import sys
+
+import pytest
+from pydantic import ValidationError
+
+from trenchlog import cli
+from trenchlog.config import Settings, SmtpSecurity
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("SECRET_KEY", ""),
+        ("SECRET_KEY", "0123456789abcdef"),
+        ("SECRET_KEY", "changeme" * 8),
+        ("PUBLIC_URL", "http://welds.example.com"),
+        ("PUBLIC_URL", "http://localhost.example.com"),
+        ("PUBLIC_URL", "http://192.168.1.20:8000"),
+        ("SMTP_HOST", "smtp.example.com"),
+    ],
+)
+def test_server_does_not_start_with_an_unsafe_setting(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+    monkeypatch.setattr(cli, "get_settings", Settings)
+    monkeypatch.setattr(cli.uvicorn, "run", lambda *_, **__: pytest.fail("The server started"))
+    monkeypatch.setattr(sys, "argv", ["trenchlog", "serve"])
+
+    with pytest.raises(SystemExit, match=name):
+        cli.main()
+
+
+def test_refused_secret_is_not_echoed():
+    with pytest.raises(ValidationError) as refusal:
+        Settings(secret_key="hunter2")
+
+    assert "hunter2" not in str(refusal.value)
+
+
+@pytest.mark.parametrize(
+    "url", ["https://example.com", "https://example.com/api", "http://127.0.0.1:8", "http://[::1]"]
+)
+def test_links_start_with_the_public_url(url):
+    assert Settings(public_url=url).build_public_url("/health") == f"{url}/health"
+
+
+def test_smtp_requires_starttls_by_default(monkeypatch):
+    monkeypatch.delenv("SMTP_SECURITY")
+
+    assert Settings().smtp_security is SmtpSecurity.STARTTLS
