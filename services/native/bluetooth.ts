@@ -11,6 +11,7 @@ import type {
   BluetoothState,
   BluetoothTransport,
 } from '../device/bluetooth';
+import type {Permissions} from '../device/permissions';
 
 // Hermes provides both, but React Native's types do not declare them.
 declare function atob(base64: string): string;
@@ -87,7 +88,9 @@ function createConnection(
   };
 }
 
-export function createBluetoothTransport(): BluetoothTransport {
+export function createBluetoothTransport(
+  permissions: Permissions,
+): BluetoothTransport {
   let sharedManager: BleManager | undefined;
   // iOS shows its Bluetooth prompt as soon as a manager exists.
   const getManager = () => (sharedManager ??= new BleManager());
@@ -133,6 +136,12 @@ export function createBluetoothTransport(): BluetoothTransport {
     },
 
     async connect(peripheralId, serviceUuid, timeoutMs) {
+      // A reconnect may follow a revoked permission, for which Android throws a SecurityException.
+      const status = await permissions.checkPermission('bluetooth');
+      if (status !== 'granted') {
+        throw new Error(`Bluetooth permission is ${status}, expected granted`);
+      }
+
       const manager = getManager();
       // The library's own timeout option does not cover service discovery.
       let timerId: ReturnType<typeof setTimeout> | undefined;

@@ -22,7 +22,7 @@ import {shareSheet} from './shareSheet';
 export function createNativeDevice(configuration: BuildConfiguration): Device {
   return {
     appLifecycle,
-    bluetooth: createBluetoothTransport(),
+    bluetooth: createBluetoothTransport(permissions),
     clock: systemClock,
     connectivity: createConnectivity(configuration.apiUrl),
     crashReporter: createCrashReporter(configuration.hasFirebase),
