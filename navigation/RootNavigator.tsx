@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {MapSpotScreen} from '../components/map/MapSpotScreen';
 import {ProjectFormScreen} from '../components/projects/ProjectFormScreen';
 import {ProjectInfoScreen} from '../components/projects/ProjectInfoScreen';
+import {SyncQueueScreen} from '../components/sync/SyncQueueScreen';
 import {useSyncBanners} from '../components/sync/useSyncBanners';
 import {ProjectsTabs} from './ProjectsTabs';
 import {ProjectTabs} from './ProjectTabs';
@@ -23,6 +24,7 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Projects" component={ProjectsTabs} />
       <Stack.Screen name="Project" component={ProjectTabs} />
+      <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       <Stack.Screen name="ProjectInfo" component={ProjectInfoScreen} />
       <Stack.Screen name="MapSpot" component={MapSpotScreen} />
 

@@ -3,7 +3,7 @@ import type {Services} from './createServices';
 import type {Unsubscribe} from './device/subscription';
 import {DraftService} from './draft/DraftService';
 import {queryKeys} from './queries/queryKeys';
-import {applyWeldUpdate} from './queries/weldUpdates';
+import {applyWeldUpdate, refreshQueries} from './queries/weldUpdates';
 import {createSyncEngine, type SyncEngine} from './sync/syncEngine';
 
 /** What belongs to one signed-in user. */
@@ -36,7 +36,6 @@ export function createUserServices(
       return;
     }
     applyWeldUpdate(queryClient, weld);
-    void queryClient.invalidateQueries({queryKey: queryKeys.projects});
   }
 
   const sync = createSyncEngine({
@@ -61,6 +60,10 @@ export function createUserServices(
     start() {
       const subscriptions = [
         queryPersistence.watchQueries(userId),
+        // Weld counts have changed, or a rejection shows that a project has.
+        sync.watchOutcomes(() =>
+          refreshQueries(queryClient, queryKeys.projects),
+        ),
         sync.startSync(),
         draft.start(),
       ];

@@ -1,6 +1,7 @@
+import {SyncButton} from '../sync/SyncButton';
 import {Header} from '../ui/Header';
 import {Wordmark} from '../ui/Logo';
 
 export function ProjectsHeader() {
-  return <Header title={<Wordmark />} left={null} />;
+  return <Header title={<Wordmark />} right={<SyncButton />} left={null} />;
 }

@@ -11,10 +11,7 @@ export function useSyncBanners() {
 
   useEffect(
     () =>
-      sync.activity.subscribe(({lastOutcome: outcome}, previous) => {
-        if (!outcome || outcome === previous.lastOutcome) {
-          return;
-        }
+      sync.watchOutcomes(outcome => {
         if (outcome.rejectedItemCount > 0) {
           showBanner({
             tone: 'failed',

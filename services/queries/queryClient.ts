@@ -2,7 +2,7 @@ import {QueryCache, QueryClient} from '@tanstack/react-query';
 
 import {hasErrorCode, isTransientError} from '../api/ApiError';
 import {purgeProject} from './projects';
-import {getScopeProjectId} from './queryKeys';
+import {getScopeProjectId, isWeldDetailKey, queryKeys} from './queryKeys';
 
 const STALE_TIME_MS = 10_000;
 const MAX_RETRY_COUNT = 1;
@@ -12,7 +12,15 @@ export function createQueryClient(): QueryClient {
     queryCache: new QueryCache({
       onError(error, query) {
         const projectId = getScopeProjectId(query.queryKey);
-        if (projectId && hasErrorCode(error, 'not_a_member')) {
+        if (!projectId || !hasErrorCode(error, 'not_a_member')) {
+          return;
+        }
+        // The server gives the same answer for a weld that it has not received.
+        if (isWeldDetailKey(query.queryKey)) {
+          void queryClient.invalidateQueries({
+            queryKey: queryKeys.project(projectId),
+          });
+        } else {
           purgeProject(queryClient, projectId);
         }
       },

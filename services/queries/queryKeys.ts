@@ -18,6 +18,10 @@ export const queryKeys = {
     ['project', projectId, 'statistics'] as const,
 };
 
+export function isWeldDetailKey(queryKey: readonly unknown[]): boolean {
+  return queryKey[2] === 'weld';
+}
+
 export function getScopeProjectId(queryKey: readonly unknown[]): string | null {
   const [scope, projectId] = queryKey;
   return scope === 'project' && typeof projectId === 'string'

@@ -128,6 +128,17 @@ test('purges a project that answers 403', async () => {
   expect(readQuery(queryKeys.projects)).toEqual([]);
 });
 
+test('keeps a project when only one weld answers 403', async () => {
+  await storeQuery(PINS_KEY, 'pins');
+
+  await phone.services.queryClient.prefetchQuery({
+    queryKey: queryKeys.weld(PROJECT_ID, 'unsent'),
+    queryFn: () => Promise.reject(new ApiError('not_a_member', 403)),
+  });
+
+  expect(readQuery(PINS_KEY)).toBe('pins');
+});
+
 test('purges a project that is no longer listed', async () => {
   const {api, queryClient} = phone.services;
   await storeQuery(PINS_KEY, 'pins');

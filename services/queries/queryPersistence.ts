@@ -13,7 +13,7 @@ import type {Unsubscribe} from '../device/subscription';
 import {parseJson} from '../parseJson';
 import {createTaskQueue} from '../taskQueue';
 import {createChunkedStorage} from './chunkedStorage';
-import {getScopeProjectId, queryKeys} from './queryKeys';
+import {getScopeProjectId, isWeldDetailKey, queryKeys} from './queryKeys';
 
 const KEY_PREFIX = 'queries/';
 const FORMAT_VERSION = 1;
@@ -28,9 +28,6 @@ const storedQuerySchema = z.object({
   updatedAt: z.number(),
   data: z.unknown(),
 });
-
-const isWeldDetail = (query: {queryKey: unknown[]} | null) =>
-  query?.queryKey[2] === 'weld';
 
 function keepNewestPages({pages, pageParams}: InfiniteData<Page<Weld>>) {
   let weldCount = 0;
@@ -90,13 +87,14 @@ export function createQueryPersistence(
       ).map(async name => {
         const text = await storage.readText(name).catch(() => null);
         const query = parseJson(text, storedQuerySchema);
-        return {name, query, length: text?.length ?? 0};
+        const isWeldDetail = isWeldDetailKey(query?.queryKey ?? []);
+        return {name, query, isWeldDetail, length: text?.length ?? 0};
       }),
     );
     // Weld details are evicted first, and the oldest of each kind before others.
     entries.sort(
       (a, b) =>
-        Number(isWeldDetail(a.query)) - Number(isWeldDetail(b.query)) ||
+        Number(a.isWeldDetail) - Number(b.isWeldDetail) ||
         (b.query?.updatedAt ?? 0) - (a.query?.updatedAt ?? 0),
     );
     let totalLength = 0;

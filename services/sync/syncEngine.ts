@@ -14,6 +14,7 @@ import {createQueue, type QueueState} from './queue';
 import {createQueueStorage} from './queueStorage';
 import {
   createUploader,
+  type SyncOutcome,
   type UploadActivity,
   type UploaderOptions,
 } from './uploader';
@@ -28,6 +29,7 @@ export interface SyncEngine {
   /** Durable once it resolves, and idempotent by `weld.id`. It takes over the photo files. */
   enqueueWeld(weld: CapturedWeld): Promise<void>;
   hasWeld(weldId: string): boolean;
+  watchOutcomes(listener: (outcome: SyncOutcome) => void): Unsubscribe;
   /** Retries the record and the photos of a weld, rejected ones included. */
   retry(weldId: string): void;
   retryAll(): Promise<void>;
@@ -121,6 +123,13 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     },
 
     hasWeld: weldId => queue.getEntry(weldId) !== undefined,
+
+    watchOutcomes: listener =>
+      uploader.activity.subscribe(({lastOutcome}, previous) => {
+        if (lastOutcome && lastOutcome !== previous.lastOutcome) {
+          listener(lastOutcome);
+        }
+      }),
 
     retry(weldId) {
       uploader.resetUploads(

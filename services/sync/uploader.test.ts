@@ -298,7 +298,7 @@ describe('after a rejection', () => {
 
   test('sends the record again on Retry when the server has lost it', async () => {
     phone.server.setFaults(({route}) =>
-      route === 'photo' ? {status: 404, code: 'not_found'} : undefined,
+      route === 'photo' ? {status: 403, code: 'not_a_member'} : undefined,
     );
     const weld = await phone.saveWeld();
     phone.server.clearFaults();

@@ -60,10 +60,6 @@ export function createMemoryProjectsApi({
         if (!state.projects.some(({id}) => id === input.id)) {
           const createdAt = getTimestamp();
           state.projects.push({
-            siteAddress: null,
-            clientName: null,
-            startDate: null,
-            notes: null,
             ...input,
             status: 'active',
             completedAt: null,

@@ -28,7 +28,7 @@ export function createMemoryWeldsApi(
   function requireWeld(weldId: string, user: User): Weld {
     const weld = state.welds.find(({id}) => id === weldId);
     if (!weld) {
-      throw new ApiError('not_found', 404);
+      throw new ApiError('not_a_member', 403);
     }
     requireProject(state, weld.projectId, user);
     return weld;

@@ -2,12 +2,7 @@ export const sync = {
   title: 'Warteschlange',
   titleWithCount: 'Warteschlange, {{count, number}} zu senden',
   toSend: '{{count, number}} zu senden',
-  states: {
-    local: 'Auf dem Telefon',
-    uploading: 'Wird gesendet',
-    error: 'Nicht gesendet',
-    synced: 'Gesendet',
-  },
+  sending: 'Wird gesendet',
   offline: 'Offline. Sie sehen, was auf diesem Telefon gespeichert ist.',
   offlineWithUnsent:
     'Offline. Ihre Schweißungen werden gesendet, sobald Sie Empfang haben.',

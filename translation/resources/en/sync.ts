@@ -2,12 +2,7 @@ export const sync = {
   title: 'Sync queue',
   titleWithCount: 'Sync queue, {{count, number}} to send',
   toSend: '{{count, number}} to send',
-  states: {
-    local: 'On this phone',
-    uploading: 'Sending',
-    error: 'Not sent',
-    synced: 'Synced',
-  },
+  sending: 'Sending',
   offline: 'Offline. You see what is saved on this phone.',
   offlineWithUnsent: 'Offline. Your welds are sent when you have signal again.',
   emptyTitle: 'Everything is sent',

@@ -1,0 +1,94 @@
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import type {QueueItem} from '../../models/syncQueue';
+import {useFormat} from '../../translation/useFormat';
+import {useIsOnline, useServices, useUserServices} from '../ServicesContext';
+import {Text} from '../ui/Text';
+import {useCurrentTime} from '../useCurrentTime';
+import {getFailureKind, getRejectionKind} from './failureKinds';
+
+function StatusLine({text, isFailure}: {text: string; isFailure?: boolean}) {
+  return (
+    <Text variant="detail" color={isFailure ? 'failed' : 'secondary'}>
+      {text}
+    </Text>
+  );
+}
+
+function RetryCountdown({nextAttemptMs}: {nextAttemptMs: number}) {
+  const {t} = useTranslation();
+  const {clock} = useServices().device;
+  // Only its renders are needed: `nextAttemptMs` is in the phone's own time.
+  useCurrentTime(1000);
+  const seconds = Math.max(
+    1,
+    Math.ceil((nextAttemptMs - clock.getTimeMs()) / 1000),
+  );
+  return (
+    <StatusLine
+      text={
+        seconds < 60
+          ? t('sync.nextTrySeconds', {seconds})
+          : t('sync.nextTryMinutes', {minutes: Math.ceil(seconds / 60)})
+      }
+    />
+  );
+}
+
+function SendingStatus({itemId}: {itemId: string}) {
+  const {t} = useTranslation();
+  const {formatPercent} = useFormat();
+  const fraction = useStore(
+    useUserServices().sync.activity,
+    ({photoProgress}) => photoProgress[itemId],
+  );
+  return (
+    <StatusLine
+      text={
+        fraction === undefined
+          ? t('sync.sending')
+          : t('sync.sendingPercent', {
+              percent: formatPercent(Math.floor(fraction * 100) / 100),
+            })
+      }
+    />
+  );
+}
+
+export function QueueItemStatus({item}: {item: QueueItem}) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const {entry, photo, upload} = item;
+
+  switch (upload.state) {
+    case 'uploading':
+      return <SendingStatus itemId={item.id} />;
+    case 'rejected':
+      return (
+        <StatusLine
+          isFailure
+          text={t(`sync.reasons.${getRejectionKind(upload.code)}`)}
+        />
+      );
+    case 'error':
+      return (
+        <>
+          <StatusLine
+            isFailure
+            text={t(`sync.failures.${getFailureKind(upload.code)}`)}
+          />
+          <RetryCountdown nextAttemptMs={upload.nextAttemptMs} />
+        </>
+      );
+    default:
+      if (photo && entry.upload.state !== 'synced') {
+        return <StatusLine text={t('sync.waitingForWeld')} />;
+      }
+      return (
+        <StatusLine
+          text={t(isOnline ? 'sync.waiting' : 'sync.waitingForNetwork')}
+        />
+      );
+  }
+}
