@@ -31,3 +31,8 @@
   background: none;
   cursor: pointer;
 }
+
+/* Leaflet raises every SVG, which would cover the text of a marker. */
+.map button svg {
+  z-index: auto;
+}
