@@ -122,6 +122,12 @@ export function normalizeTypedBarcode(text: string): string {
     .replace(/[\s\-\u00ad\u200b-\u2015\u202a-\u202e\u2060\u2212]/g, '');
 }
 
+/** A long numeric code loses its separators. In any other, they may be part of the batch's name. */
+export function normalizeTypedTraceabilityCode(text: string): string {
+  const code = normalizeTypedBarcode(text);
+  return /^\d{26,}$/.test(code) ? code : text.trim();
+}
+
 export type BarcodeProblem = 'length' | 'characters' | 'checkDigit';
 
 /** A code with a `checkDigit` problem can still be kept, as type `unknown`. */

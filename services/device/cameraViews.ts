@@ -3,7 +3,7 @@ import type {Ref} from 'react';
 /** One unvalidated read. `itf` is Interleaved 2 of 5. */
 export type ScannedCode = {symbology: 'itf' | 'other'; value: string};
 
-type CameraProps = {
+export type CameraProps = {
   isActive: boolean;
   isTorchOn: boolean;
   /** Called when the phone has no usable camera or it fails to start. */

@@ -41,7 +41,7 @@ export function getConnectedUnit({
 
 type DriverDevice = Pick<
   Device,
-  'appLifecycle' | 'bluetooth' | 'clock' | 'crashReporter' | 'storage'
+  'appLifecycle' | 'bluetooth' | 'clock' | 'crashReporter' | 'permissions' | 'storage'
 >;
 
 /** Keeps the connection to one welding unit, and restores it when it drops. */
@@ -155,11 +155,7 @@ export class UnitDriver {
     const attempt = Symbol();
     this.activeAttempt = attempt;
     try {
-      const connection = await this.device.bluetooth.connect(
-        unit.peripheralId,
-        SERVICE_UUID,
-        CONNECT_TIMEOUT_MS,
-      );
+      const connection = await this.openConnection(unit);
       if (this.activeAttempt !== attempt) {
         await connection.disconnect();
         return;
@@ -184,6 +180,16 @@ export class UnitDriver {
         this.handleConnectionFailure(error);
       }
     }
+  }
+
+  /** Android can revoke the permission of a remembered unit, and then throws on connect. */
+  private async openConnection({peripheralId}: UnitIdentity) {
+    const {bluetooth, permissions} = this.device;
+    const status = await permissions.checkPermission('bluetooth');
+    if (status !== 'granted') {
+      throw new Error(`Cannot connect with Bluetooth permission ${status}`);
+    }
+    return bluetooth.connect(peripheralId, SERVICE_UUID, CONNECT_TIMEOUT_MS);
   }
 
   private handleConnectionFailure(error: unknown): void {

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+
+import {createScanFilter, type ScannedLabels} from '../../models/barcodeScan';
+import type {ScannedCode} from '../../services/device/cameraViews';
+import {createStyles} from '../../stylesheets/theme';
+import {darkColors, PAGE_MARGIN} from '../../stylesheets/tokens';
+import {useServices} from '../ServicesContext';
+import {usePermission} from '../usePermission';
+import {CameraDeniedNotice} from './CameraDeniedNotice';
+import {Viewfinder} from './Viewfinder';
+
+type Props = {
+  /** Called for each camera frame with at least one trustworthy label. */
+  onScan: (labels: ScannedLabels) => void;
+  /** Turns the frame green. */
+  hasRead?: boolean;
+  deniedMessage?: string;
+  /** Must give the picture a height. */
+  style: StyleProp<ViewStyle>;
+};
+
+/** The camera picture with a frame and a torch, or the reason why there is none. */
+export function BarcodeScanner({onScan, hasRead = false, deniedMessage, style}: Props) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {ScannerView} = useServices().device;
+  const permission = usePermission('camera');
+  const [filterScan] = useState(createScanFilter);
+
+  function handleCodes(codes: ScannedCode[]) {
+    const labels = filterScan(codes);
+    if (labels.barcode !== null || labels.traceabilityCode !== null) {
+      onScan(labels);
+    }
+  }
+
+  if (permission === 'denied') {
+    return (
+      <View style={styles.denied}>
+        <CameraDeniedNotice message={deniedMessage ?? t('wizard.camera.deniedForScan')} />
+      </View>
+    );
+  }
+  return (
+    <Viewfinder
+      style={style}
+      renderCamera={cameraProps => (
+        <>
+          {permission === 'granted' && <ScannerView {...cameraProps} onCodesScanned={handleCodes} />}
+          <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+            <View style={[styles.frame, hasRead && styles.readFrame]} />
+          </View>
+        </>
+      )}
+    />
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  denied: {padding: PAGE_MARGIN, paddingBottom: 0},
+  overlay: {alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
+  frame: {width: '80%', maxWidth: 420, height: 132, borderWidth: 3, borderColor: colors.onSolid, borderRadius: 16},
+  // The camera picture is dark in both themes.
+  readFrame: {borderColor: darkColors.ok},
+}));

@@ -1,0 +1,46 @@
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Draft} from '../../models/draft';
+import {getWeldEndMs} from '../../models/draftRecord';
+import {useFormat} from '../../translation/useFormat';
+import {Card} from '../ui/Card';
+import {Icon} from '../ui/Icon';
+import {Text} from '../ui/Text';
+import {useCurrentTime} from '../useCurrentTime';
+import {formatCountdown} from './formatCountdown';
+
+/** Not a `Notice`, whose live region would read out every second. */
+export function CoolingNotice({draft: {project, record}}: {draft: Draft}) {
+  const {t} = useTranslation();
+  const {formatTime} = useFormat(project.timeZone);
+  const timeMs = useCurrentTime(1000);
+  if (!record?.coolingTimeS) {
+    return null;
+  }
+  const endMs = getWeldEndMs(record) + record.coolingTimeS * 1000;
+  return (
+    <Card style={styles.card}>
+      <Icon icon={Snowflake} color="accent" size={24} />
+      {endMs > timeMs ? (
+        <View style={styles.texts}>
+          <Text variant="strong" style={styles.countdown}>
+            {t('wizard.cooling.title', {remaining: formatCountdown((endMs - timeMs) / 1000)})}
+          </Text>
+          <Text variant="detail" color="secondary">
+            {t('wizard.cooling.message', {time: formatTime(endMs)})}
+          </Text>
+        </View>
+      ) : (
+        <Text style={styles.texts}>{t('wizard.cooling.done')}</Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  texts: {flex: 1},
+  countdown: {fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,100 @@
+import Clock from 'lucide-react-native/icons/clock';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Trash from 'lucide-react-native/icons/trash';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {DRAFT_STEPS, isDraftEmpty, type Draft, type DraftStep} from '../../models/draft';
+import {useServices, useUserServices} from '../ServicesContext';
+import {Menu} from '../ui/Menu';
+import {Notice} from '../ui/Notice';
+import {BarcodeStep} from './BarcodeStep';
+import {PhotosStep} from './PhotosStep';
+import {PositionStep} from './PositionStep';
+import {PrepareStep} from './PrepareStep';
+import {ReviewStep} from './ReviewStep';
+import type {StepProps} from './stepProps';
+import {useDiscardDraft} from './useDiscardDraft';
+import {useWizardExit} from './useWizardExit';
+import {WeldStep} from './WeldStep';
+import {WizardHeader} from './WizardHeader';
+
+export function Wizard({draft}: {draft: Draft}) {
+  const {t} = useTranslation();
+  const {screenLock} = useServices().device;
+  const draftService = useUserServices().draft;
+  const isWriteFailing = useStore(draftService.store, state => state.isWriteFailing);
+  const [subviewStep, setSubviewStep] = useState<DraftStep | null>(null);
+  const [isLeaveMenuOpen, setIsLeaveMenuOpen] = useState(false);
+  const exitTo = useWizardExit(goBack);
+  const discard = useDiscardDraft(draft, () => exitTo('previous'));
+  const isAwaitingRecord = draft.record === null;
+
+  useEffect(() => draftService.openWizard(), [draftService]);
+  useEffect(() => (isAwaitingRecord ? screenLock.keepAwake() : undefined), [isAwaitingRecord, screenLock]);
+  if (subviewStep !== null && subviewStep !== draft.step) {
+    setSubviewStep(null);
+  }
+
+  function requestClose() {
+    if (isDraftEmpty(draft)) {
+      exitTo('previous');
+    } else {
+      setIsLeaveMenuOpen(true);
+    }
+  }
+
+  function goBack() {
+    const previousStep = DRAFT_STEPS[DRAFT_STEPS.indexOf(draft.step) - 1];
+    if (subviewStep) {
+      setSubviewStep(null);
+    } else if (previousStep) {
+      void draftService.goToStep(previousStep);
+    } else {
+      requestClose();
+    }
+  }
+
+  const stepProps: StepProps = {
+    draft,
+    isSubviewOpen: subviewStep !== null,
+    setSubviewOpen: isOpen => setSubviewStep(isOpen ? draft.step : null),
+    onBack: goBack,
+  };
+
+  return (
+    <View style={styles.wizard}>
+      <WizardHeader draft={draft} onClose={requestClose} />
+      {isWriteFailing && (
+        <Notice
+          isStrip
+          tone="failed"
+          icon={HardDrive}
+          message={t('wizard.storage.writeFailing')}
+          action={{label: t('common.retry'), onPress: () => draftService.retryWrite()}}
+        />
+      )}
+      {draft.step === 'prepare' && <PrepareStep {...stepProps} />}
+      {draft.step === 'barcode' && <BarcodeStep {...stepProps} />}
+      {draft.step === 'weld' && <WeldStep {...stepProps} />}
+      {draft.step === 'position' && <PositionStep {...stepProps} />}
+      {draft.step === 'photos' && <PhotosStep {...stepProps} />}
+      {draft.step === 'review' && <ReviewStep {...stepProps} onSaved={() => exitTo('live')} />}
+      {isLeaveMenuOpen && (
+        <Menu
+          title={t('wizard.leave.title')}
+          items={[
+            {icon: Clock, label: t('wizard.leave.keep'), onPress: () => exitTo('previous')},
+            {icon: Trash, label: t('wizard.leave.discard'), isDestructive: true, onPress: discard.requestDiscard},
+          ]}
+          onClose={() => setIsLeaveMenuOpen(false)}
+        />
+      )}
+      {discard.dialog}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({wizard: {flex: 1}});

@@ -1,0 +1,34 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Draft} from '../../models/draft';
+import {useIsOnline, useServices, useUserServices} from '../ServicesContext';
+import {showBanner} from '../ui/showBanner';
+
+export function useSaveWeld(draft: Draft, onSaved: () => void) {
+  const {t} = useTranslation();
+  const {haptics} = useServices().device;
+  const draftService = useUserServices().draft;
+  const isOnline = useIsOnline();
+  const [status, setStatus] = useState<'ready' | 'saving' | 'failed'>('ready');
+
+  async function saveWeld() {
+    setStatus('saving');
+    try {
+      await draftService.save();
+    } catch {
+      haptics.triggerHaptic('error');
+      setStatus('failed');
+      return;
+    }
+    const weldNo = draft.record?.unitWeldNo;
+    haptics.triggerHaptic('success');
+    showBanner({
+      tone: 'ok',
+      message: isOnline ? t('wizard.review.saved', {weldNo}) : t('wizard.review.savedOffline', {weldNo}),
+    });
+    onSaved();
+  }
+
+  return {status, saveWeld};
+}
