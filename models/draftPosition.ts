@@ -1,8 +1,8 @@
 /** The rules that decide which GPS fix marks the joint. */
 import type {LocationFix} from '../services/device/location';
 import type {Draft, DraftPosition} from './draft';
+import {MAX_GOOD_ACCURACY_M} from './weld';
 
-export const GOOD_ACCURACY_M = 25;
 export const POSITION_TIMEOUT_MS = 30_000;
 /** How long after the scan or the weld the user is assumed to be at the joint. */
 export const PRESENCE_WINDOW_MS = 5 * 60_000;
@@ -17,7 +17,7 @@ type FixContext = {
 };
 
 export function hasGoodPosition({position}: Draft): boolean {
-  return position !== null && position.accuracyM <= GOOD_ACCURACY_M;
+  return position !== null && position.accuracyM <= MAX_GOOD_ACCURACY_M;
 }
 
 /**
@@ -61,7 +61,7 @@ function applySearchFix(
   ) {
     return draft;
   }
-  if (fix.accuracyM <= GOOD_ACCURACY_M) {
+  if (fix.accuracyM <= MAX_GOOD_ACCURACY_M) {
     return {...draft, position: fix, isPositionFrozen: true, step: 'photos'};
   }
   // A retry says that the earlier position is wrong, however accurate it was.
@@ -90,7 +90,7 @@ export function applyFix(
     return draft;
   }
   if (isWelding) {
-    return fix.accuracyM <= GOOD_ACCURACY_M
+    return fix.accuracyM <= MAX_GOOD_ACCURACY_M
       ? {...draft, position: fix, isPositionFrozen: true}
       : keepMoreAccurate(draft, fix);
   }

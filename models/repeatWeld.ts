@@ -1,17 +1,15 @@
-import type {Pins, Weld} from './api';
-import {getDistanceM} from './geo';
+import type {Component, Pins} from './api';
+import {getDistanceM, type Position} from './geo';
+import type {QueueEntry} from './syncQueue';
+import {getPosition} from './weld';
 
 const SAME_JOINT_DISTANCE_M = 5;
 
-type Coordinate = {lat: number; lng: number};
-
 export type KnownWelds = {
-  /** Every uploaded weld that has a position. */
+  /** They count every uploaded weld, also those without a position. */
+  components: Pick<Component, 'barcode' | 'okCount'>[] | undefined;
   pins: Pins | undefined;
-  /** Cached and queued welds. They may repeat each other and the pins. */
-  welds: Weld[];
-  /** The component's count, which includes old welds without a position. */
-  minOkCount: number;
+  queue: Pick<QueueEntry, 'input' | 'serverWeld'>[];
 };
 
 export type RepeatWarning = {
@@ -20,34 +18,29 @@ export type RepeatWarning = {
   isProbablySameJoint: boolean;
 };
 
-function collectOkWelds(barcode: string, {pins, welds}: KnownWelds) {
-  const coordinatesById = new Map<string, {lat?: number | null; lng?: number | null}>();
-  for (const weld of welds) {
-    if (weld.barcode === barcode && weld.result === 'ok' && weld.status === 'valid') {
-      coordinatesById.set(weld.id, weld);
-    }
-  }
-  const barcodeIndex = pins?.barcodes.indexOf(barcode);
-  pins?.ids.forEach((id, index) => {
-    if (pins.barcodeIndexes[index] === barcodeIndex && pins.outcomes[index] === 'ok') {
-      coordinatesById.set(id, {lat: pins.lats[index], lng: pins.lngs[index]});
-    }
+function getOkPinPositions(barcode: string, pins: Pins): Position[] {
+  const barcodeIndex = pins.barcodes.indexOf(barcode);
+  return pins.lats.flatMap((lat, index) => {
+    const lng = pins.lngs[index];
+    const isMatch = pins.barcodeIndexes[index] === barcodeIndex && pins.outcomes[index] === 'ok';
+    return isMatch && lng !== undefined ? [{lat, lng}] : [];
   });
-  return [...coordinatesById.values()];
 }
 
 /** Returns null if no valid ok weld with `barcode` is known. */
-export function findRepeatWarning(barcode: string, position: Coordinate | null, known: KnownWelds): RepeatWarning | null {
-  const okWelds = collectOkWelds(barcode, known);
-  const okCount = Math.max(okWelds.length, known.minOkCount);
+export function findRepeatWarning(barcode: string, position: Position | null, {components, pins, queue}: KnownWelds): RepeatWarning | null {
+  const pinPositions = pins ? getOkPinPositions(barcode, pins) : [];
+  const uploadedCount = components?.find(component => component.barcode === barcode)?.okCount ?? 0;
+  // A record that the server has confirmed is in the pins and the count already.
+  const unsentInputs = queue
+    .filter(({input, serverWeld}) => !serverWeld && input.barcode === barcode && input.result === 'ok')
+    .map(({input}) => input);
+  const okCount = Math.max(uploadedCount, pinPositions.length) + unsentInputs.length;
   if (okCount === 0) {
     return null;
   }
-  const distanceM = okWelds.reduce(
-    (minimumM, {lat, lng}) =>
-      position && typeof lat === 'number' && typeof lng === 'number'
-        ? Math.min(minimumM, getDistanceM(position, {lat, lng}))
-        : minimumM,
+  const distanceM = [...pinPositions, ...unsentInputs.map(getPosition)].reduce(
+    (minimumM, other) => (position && other ? Math.min(minimumM, getDistanceM(position, other)) : minimumM),
     Infinity,
   );
   return {

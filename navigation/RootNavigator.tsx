@@ -1,6 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {MapSpotScreen} from '../components/map/MapSpotScreen';
+import {NewWeldScreen} from '../components/new-weld/NewWeldScreen';
+import {PairingScreen} from '../components/pairing/PairingScreen';
 import {ProjectFormScreen} from '../components/projects/ProjectFormScreen';
 import {ProjectInfoScreen} from '../components/projects/ProjectInfoScreen';
 import {SyncQueueScreen} from '../components/sync/SyncQueueScreen';
@@ -25,10 +27,12 @@ export function RootNavigator() {
       <Stack.Screen name="Projects" component={ProjectsTabs} />
       <Stack.Screen name="Project" component={ProjectTabs} />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+      <Stack.Screen name="Pairing" component={PairingScreen} />
       <Stack.Screen name="ProjectInfo" component={ProjectInfoScreen} />
       <Stack.Screen name="MapSpot" component={MapSpotScreen} />
 
       <Stack.Group screenOptions={TASK_OPTIONS}>
+        <Stack.Screen name="NewWeld" component={NewWeldScreen} />
         <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -17,6 +17,8 @@ export type RootStackParams = {
   Projects: NavigatorScreenParams<ProjectsTabParams> | undefined;
   ProjectForm: {projectId: string} | undefined;
   SyncQueue: undefined;
+  NewWeld: {projectId: string};
+  Pairing: undefined;
   ProjectInfo: {projectId: string};
   MapSpot: {projectId: string; weldIds: string[]};
   Project: {projectId: string; screen?: keyof ProjectTabParams};

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Draft} from '../../models/draft';
-import {getWeldEndMs} from '../../models/draftRecord';
+import {getCoolingEndMs} from '../../models/weld';
 import {useFormat} from '../../translation/useFormat';
 import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
@@ -16,10 +16,10 @@ export function CoolingNotice({draft: {project, record}}: {draft: Draft}) {
   const {t} = useTranslation();
   const {formatTime} = useFormat(project.timeZone);
   const timeMs = useCurrentTime(1000);
-  if (!record?.coolingTimeS) {
+  const endMs = record && getCoolingEndMs(record);
+  if (endMs === null) {
     return null;
   }
-  const endMs = getWeldEndMs(record) + record.coolingTimeS * 1000;
   return (
     <Card style={styles.card}>
       <Icon icon={Snowflake} color="accent" size={24} />

@@ -23,13 +23,8 @@ export function RecordSummary({draft: {barcode, record}}: {draft: Draft}) {
           {getComponentName(fitting)}
         </Text>
         <View style={styles.result}>
-          <OutcomeBadge outcome={record.result} />
+          <OutcomeBadge outcome={record.result} errorCode={record.errorCode} />
           <Text color="secondary">{t('wizard.records.name', {weldNo: record.unitWeldNo})}</Text>
-          {record.errorCode !== null && (
-            <Text variant="strong" color="failed">
-              {t('wizard.review.errorCode', {code: record.errorCode})}
-            </Text>
-          )}
         </View>
       </View>
       <JointSchematic weld={{...record, ...fitting}} />

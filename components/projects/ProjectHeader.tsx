@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {canManageProject} from '../../models/permissions';
+import {NewWeldButton} from '../new-weld/NewWeldButton';
 import {OfflineNotice} from '../sync/OfflineNotice';
 import {Header} from '../ui/Header';
 import {IconButton} from '../ui/IconButton';
@@ -42,6 +43,7 @@ export function ProjectHeader() {
         titleAlign="start"
         right={
           <>
+            <NewWeldButton />
             <IconButton
               variant="bar"
               icon={EllipsisVertical}

@@ -5,3 +5,5 @@ export {projects} from './projects';
 export {welds} from './welds';
 export {sync} from './sync';
 export {map} from './map';
+export {pairing} from './pairing';
+export {wizard} from './wizard';
