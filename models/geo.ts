@@ -13,3 +13,8 @@ export function getDistanceM(from: Position, to: Position): number {
       Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
+
+/** Decimal degrees with a point in every language, as map apps accept them. */
+export function formatCoordinate({lat, lng}: Position): string {
+  return `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+}

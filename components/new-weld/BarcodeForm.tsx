@@ -2,7 +2,12 @@ import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {findBarcodeProblem, MAX_TRACEABILITY_CODE_LENGTH, normalizeTypedBarcode, normalizeTypedTraceabilityCode} from '../../models/barcode';
+import {
+  findBarcodeProblem,
+  MAX_TRACEABILITY_CODE_LENGTH,
+  normalizeTypedBarcode,
+  normalizeTypedTraceabilityCode,
+} from '../../models/barcode';
 import {Button} from '../ui/Button';
 import {IconButton} from '../ui/IconButton';
 import {Screen, ScrollContent} from '../ui/Screen';
@@ -23,9 +28,12 @@ export function BarcodeForm({values, onChange, onSubmit, onBack}: Props) {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [hasLetterKeys, setHasLetterKeys] = useState(false);
   const barcode = normalizeTypedBarcode(values.barcode);
-  const traceabilityCode = normalizeTypedTraceabilityCode(values.traceabilityCode);
+  const traceabilityCode = normalizeTypedTraceabilityCode(
+    values.traceabilityCode,
+  );
   const problem = findBarcodeProblem(barcode);
-  const isTraceabilityTooLong = traceabilityCode.length > MAX_TRACEABILITY_CODE_LENGTH;
+  const isTraceabilityTooLong =
+    traceabilityCode.length > MAX_TRACEABILITY_CODE_LENGTH;
 
   function submitLabels(isProblemAccepted: boolean) {
     setIsSubmitted(true);
@@ -35,7 +43,15 @@ export function BarcodeForm({values, onChange, onSubmit, onBack}: Props) {
   }
 
   return (
-    <Screen footer={<StepFooter onBack={onBack} label={t('wizard.barcode.use')} onPress={() => submitLabels(false)} />}>
+    <Screen
+      footer={
+        <StepFooter
+          onBack={onBack}
+          label={t('wizard.barcode.use')}
+          onPress={() => submitLabels(false)}
+        />
+      }
+    >
       <ScrollContent>
         <TextField
           autoFocus
@@ -45,16 +61,30 @@ export function BarcodeForm({values, onChange, onSubmit, onBack}: Props) {
           inputMode={hasLetterKeys ? 'text' : 'numeric'}
           label={t('wizard.barcode.fieldLabel')}
           hint={t('wizard.barcode.fieldHint')}
-          error={isSubmitted && problem ? t(`wizard.barcode.problem.${problem}`, {length: barcode.length}) : undefined}
+          error={
+            isSubmitted && problem
+              ? t(`wizard.barcode.problem.${problem}`, {length: barcode.length})
+              : undefined
+          }
           accessory={
-            !hasLetterKeys && <IconButton icon={CaseSensitive} label={t('wizard.barcode.letters')} onPress={() => setHasLetterKeys(true)} />
+            !hasLetterKeys && (
+              <IconButton
+                icon={CaseSensitive}
+                label={t('wizard.barcode.letters')}
+                onPress={() => setHasLetterKeys(true)}
+              />
+            )
           }
           value={values.barcode}
           onChangeText={text => onChange({...values, barcode: text})}
           onSubmitEditing={() => submitLabels(false)}
         />
         {isSubmitted && problem === 'checkDigit' && (
-          <Button variant="secondary" label={t('wizard.barcode.keepUnknown')} onPress={() => submitLabels(true)} />
+          <Button
+            variant="secondary"
+            label={t('wizard.barcode.keepUnknown')}
+            onPress={() => submitLabels(true)}
+          />
         )}
         <TextField
           autoCapitalize="none"
@@ -62,7 +92,11 @@ export function BarcodeForm({values, onChange, onSubmit, onBack}: Props) {
           autoCorrect={false}
           label={t('wizard.barcode.traceabilityOptional')}
           hint={t('wizard.barcode.traceabilityHint')}
-          error={isTraceabilityTooLong ? t('common.tooLong', {max: MAX_TRACEABILITY_CODE_LENGTH}) : undefined}
+          error={
+            isTraceabilityTooLong
+              ? t('common.tooLong', {max: MAX_TRACEABILITY_CODE_LENGTH})
+              : undefined
+          }
           value={values.traceabilityCode}
           onChangeText={text => onChange({...values, traceabilityCode: text})}
           onSubmitEditing={() => submitLabels(false)}

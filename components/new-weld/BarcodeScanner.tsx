@@ -22,7 +22,12 @@ type Props = {
 };
 
 /** The camera picture with a frame and a torch, or the reason why there is none. */
-export function BarcodeScanner({onScan, hasRead = false, deniedMessage, style}: Props) {
+export function BarcodeScanner({
+  onScan,
+  hasRead = false,
+  deniedMessage,
+  style,
+}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {ScannerView} = useServices().device;
@@ -39,7 +44,9 @@ export function BarcodeScanner({onScan, hasRead = false, deniedMessage, style}: 
   if (permission === 'denied') {
     return (
       <View style={styles.denied}>
-        <CameraDeniedNotice message={deniedMessage ?? t('wizard.camera.deniedForScan')} />
+        <CameraDeniedNotice
+          message={deniedMessage ?? t('wizard.camera.deniedForScan')}
+        />
       </View>
     );
   }
@@ -48,7 +55,9 @@ export function BarcodeScanner({onScan, hasRead = false, deniedMessage, style}: 
       style={style}
       renderCamera={cameraProps => (
         <>
-          {permission === 'granted' && <ScannerView {...cameraProps} onCodesScanned={handleCodes} />}
+          {permission === 'granted' && (
+            <ScannerView {...cameraProps} onCodesScanned={handleCodes} />
+          )}
           <View style={[StyleSheet.absoluteFill, styles.overlay]}>
             <View style={[styles.frame, hasRead && styles.readFrame]} />
           </View>
@@ -60,8 +69,19 @@ export function BarcodeScanner({onScan, hasRead = false, deniedMessage, style}: 
 
 const useStyles = createStyles(({colors}) => ({
   denied: {padding: PAGE_MARGIN, paddingBottom: 0},
-  overlay: {alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
-  frame: {width: '80%', maxWidth: 420, height: 132, borderWidth: 3, borderColor: colors.onSolid, borderRadius: 16},
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  frame: {
+    width: '80%',
+    maxWidth: 420,
+    height: 132,
+    borderWidth: 3,
+    borderColor: colors.onSolid,
+    borderRadius: 16,
+  },
   // The camera picture is dark in both themes.
   readFrame: {borderColor: darkColors.ok},
 }));

@@ -26,22 +26,35 @@ import {TraceabilityRow} from './TraceabilityRow';
 import {useLabelCapture} from './useLabelCapture';
 import {useRepeatWarning} from './useRepeatWarning';
 
-export function BarcodeStep({draft, isSubviewOpen, setSubviewOpen, onBack}: StepProps) {
+export function BarcodeStep({
+  draft,
+  isSubviewOpen,
+  setSubviewOpen,
+  onBack,
+}: StepProps) {
   const {t} = useTranslation();
   const draftService = useUserServices().draft;
-  const {isRescanning, startRescan, captureScan, captureCode} = useLabelCapture();
+  const {isRescanning, startRescan, captureScan, captureCode} =
+    useLabelCapture();
   // Kept here, so that leaving the form does not lose what was typed.
   const [typedLabels, setTypedLabels] = useState<TypedLabels | null>(null);
   const repeatWarning = useRepeatWarning(draft);
   const isLocked = draft.record !== null;
   const code = isRescanning && !isLocked ? undefined : draft.barcode?.code;
   const warning = code !== undefined && !isLocked ? repeatWarning : null;
-  const confirmKey = warning?.isProbablySameJoint ? 'confirmProbable' : 'confirm';
+  const confirmKey = warning?.isProbablySameJoint
+    ? 'confirmProbable'
+    : 'confirm';
 
   if (isSubviewOpen && !isLocked) {
     return (
       <BarcodeForm
-        values={typedLabels ?? {barcode: code ?? '', traceabilityCode: isRescanning ? '' : draft.traceabilityCode ?? ''}}
+        values={
+          typedLabels ?? {
+            barcode: code ?? '',
+            traceabilityCode: isRescanning ? '' : draft.traceabilityCode ?? '',
+          }
+        }
         onChange={setTypedLabels}
         onBack={onBack}
         onSubmit={async (barcode, traceabilityCode) => {
@@ -57,11 +70,16 @@ export function BarcodeStep({draft, isSubviewOpen, setSubviewOpen, onBack}: Step
       footer={
         <StepFooter
           onBack={onBack}
-          label={warning ? t(`wizard.repeat.${confirmKey}`) : t('wizard.barcode.next')}
+          label={
+            warning
+              ? t(`wizard.repeat.${confirmKey}`)
+              : t('wizard.barcode.next')
+          }
           isDisabled={code === undefined}
           onPress={() => draftService.goToStep('weld')}
         />
-      }>
+      }
+    >
       <ScrollView>
         {!isLocked && (
           <BarcodeScanner
@@ -72,18 +90,48 @@ export function BarcodeStep({draft, isSubviewOpen, setSubviewOpen, onBack}: Step
           />
         )}
         <View style={styles.content}>
-          {code === undefined ? <StepTitle title={t('wizard.barcode.title')} hint={t('wizard.barcode.hint')} /> : <ReadCode code={code} />}
+          {code === undefined ? (
+            <StepTitle
+              title={t('wizard.barcode.title')}
+              hint={t('wizard.barcode.hint')}
+            />
+          ) : (
+            <ReadCode code={code} />
+          )}
           {warning && <RepeatNotice warning={warning} />}
           <LowStorageNotice />
-          {!isRescanning && <TraceabilityRow draft={draft} onUseAsBarcode={barcode => captureCode(barcode, null)} />}
+          {!isRescanning && (
+            <TraceabilityRow
+              draft={draft}
+              onUseAsBarcode={barcode => captureCode(barcode, null)}
+            />
+          )}
           {isLocked ? (
-            <Notice tone="neutral" icon={Lock} message={t('wizard.barcode.locked')} />
+            <Notice
+              tone="neutral"
+              icon={Lock}
+              message={t('wizard.barcode.locked')}
+            />
           ) : (
             <View style={styles.actions}>
               {code !== undefined && (
-                <Button isCompact variant="secondary" icon={ScanBarcode} label={t('wizard.barcode.scanAgain')} onPress={startRescan} style={styles.action} />
+                <Button
+                  isCompact
+                  variant="secondary"
+                  icon={ScanBarcode}
+                  label={t('wizard.barcode.scanAgain')}
+                  onPress={startRescan}
+                  style={styles.action}
+                />
               )}
-              <Button isCompact variant="secondary" icon={Keyboard} label={t('wizard.barcode.typeInstead')} onPress={() => setSubviewOpen(true)} style={styles.action} />
+              <Button
+                isCompact
+                variant="secondary"
+                icon={Keyboard}
+                label={t('wizard.barcode.typeInstead')}
+                onPress={() => setSubviewOpen(true)}
+                style={styles.action}
+              />
             </View>
           )}
         </View>
@@ -98,9 +146,19 @@ function ReadCode({code}: {code: string}) {
     <View aria-live="polite" style={styles.readCode}>
       <FittingCard barcode={code} />
       {isFittingCode(code) ? (
-        <IconLine isStrong icon={CircleCheck} color="ok" text={t('wizard.barcode.valid')} />
+        <IconLine
+          isStrong
+          icon={CircleCheck}
+          color="ok"
+          text={t('wizard.barcode.valid')}
+        />
       ) : (
-        <IconLine isStrong icon={Info} color="warning" text={t('wizard.barcode.raw')} />
+        <IconLine
+          isStrong
+          icon={Info}
+          color="warning"
+          text={t('wizard.barcode.raw')}
+        />
       )}
     </View>
   );

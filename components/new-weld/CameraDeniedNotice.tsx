@@ -13,7 +13,10 @@ export function CameraDeniedNotice({message}: {message: string}) {
       icon={CameraOff}
       title={t('wizard.camera.deniedTitle')}
       message={message}
-      action={{label: t('common.openSettings'), onPress: () => permissions.openSettings()}}
+      action={{
+        label: t('common.openSettings'),
+        onPress: () => permissions.openSettings(),
+      }}
     />
   );
 }

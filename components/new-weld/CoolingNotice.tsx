@@ -26,7 +26,9 @@ export function CoolingNotice({draft: {project, record}}: {draft: Draft}) {
       {endMs > timeMs ? (
         <View style={styles.texts}>
           <Text variant="strong" style={styles.countdown}>
-            {t('wizard.cooling.title', {remaining: formatCountdown((endMs - timeMs) / 1000)})}
+            {t('wizard.cooling.title', {
+              remaining: formatCountdown((endMs - timeMs) / 1000),
+            })}
           </Text>
           <Text variant="detail" color="secondary">
             {t('wizard.cooling.message', {time: formatTime(endMs)})}

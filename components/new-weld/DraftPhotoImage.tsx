@@ -7,7 +7,13 @@ import {getQueuedPhotoFile} from '../../services/sync/photoFiles';
 import {useServices} from '../ServicesContext';
 
 /** Fills its parent. */
-export function DraftPhotoImage({photo, index}: {photo: DraftPhoto; index: number}) {
+export function DraftPhotoImage({
+  photo,
+  index,
+}: {
+  photo: DraftPhoto;
+  index: number;
+}) {
   const {t} = useTranslation();
   const {files} = useServices().device;
   const [uri, setUri] = useState<string | null>(null);
@@ -17,7 +23,14 @@ export function DraftPhotoImage({photo, index}: {photo: DraftPhoto; index: numbe
 
   return (
     uri !== null && (
-      <Image accessible role="img" aria-label={t('wizard.photos.name', {number: index + 1})} source={{uri}} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      <Image
+        accessible
+        role="img"
+        aria-label={t('wizard.photos.name', {number: index + 1})}
+        source={{uri}}
+        resizeMethod="resize"
+        style={StyleSheet.absoluteFill}
+      />
     )
   );
 }

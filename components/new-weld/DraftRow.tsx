@@ -26,9 +26,19 @@ export function DraftRow() {
             <Icon icon={NotebookPen} color="accent" size={28} />
           </Tile>
         }
-        onPress={() => navigation.navigate('NewWeld', {projectId: draft.project.id})}>
+        onPress={() =>
+          navigation.navigate('NewWeld', {projectId: draft.project.id})
+        }
+      >
         {draft.record && (
-          <IconLine isStrong icon={TriangleAlert} color="warning" text={t('wizard.draft.hasRecord', {weldNo: draft.record.unitWeldNo})} />
+          <IconLine
+            isStrong
+            icon={TriangleAlert}
+            color="warning"
+            text={t('wizard.draft.hasRecord', {
+              weldNo: draft.record.unitWeldNo,
+            })}
+          />
         )}
       </ListRow>
     )

@@ -20,7 +20,8 @@ export function FittingCard({barcode, children}: Props) {
   const fitting = parseBarcode(barcode);
   const {manufacturerCode, voltageV, fusionTimeS} = fitting;
   const details = [
-    manufacturerCode !== null && t('wizard.barcode.manufacturer', {code: manufacturerCode}),
+    manufacturerCode !== null &&
+      t('wizard.barcode.manufacturer', {code: manufacturerCode}),
     voltageV !== null && `${voltageV} V`,
     fusionTimeS !== null && `${fusionTimeS} s`,
   ].filter(Boolean);

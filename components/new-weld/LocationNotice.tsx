@@ -9,8 +9,14 @@ import {Notice} from '../ui/Notice';
 export function LocationNotice() {
   const {t} = useTranslation();
   const {permissions} = useServices().device;
-  const problem = useStore(useUserServices().draft.position.store, state => state.problem);
-  const settingsAction = {label: t('common.openSettings'), onPress: () => permissions.openSettings()};
+  const problem = useStore(
+    useUserServices().draft.position.store,
+    state => state.problem,
+  );
+  const settingsAction = {
+    label: t('common.openSettings'),
+    onPress: () => permissions.openSettings(),
+  };
   return (
     problem && (
       <Notice

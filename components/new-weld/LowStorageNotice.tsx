@@ -23,5 +23,14 @@ export function LowStorageNotice() {
     return appLifecycle.watchForeground(checkStorage);
   }, [appLifecycle, crashReporter, files]);
 
-  return isLow && <Notice tone="warning" icon={HardDrive} title={t('wizard.storage.lowTitle')} message={t('wizard.storage.lowMessage')} />;
+  return (
+    isLow && (
+      <Notice
+        tone="warning"
+        icon={HardDrive}
+        title={t('wizard.storage.lowTitle')}
+        message={t('wizard.storage.lowMessage')}
+      />
+    )
+  );
 }

@@ -13,7 +13,12 @@ export function NewWeldButton() {
   const project = useCurrentProject();
   return (
     canCreateWeld(project) && (
-      <IconButton variant="create" icon={Plus} label={t('wizard.newWeld')} onPress={() => navigation.navigate('NewWeld', {projectId: project.id})} />
+      <IconButton
+        variant="create"
+        icon={Plus}
+        label={t('wizard.newWeld')}
+        onPress={() => navigation.navigate('NewWeld', {projectId: project.id})}
+      />
     )
   );
 }

@@ -46,7 +46,13 @@ export function NewWeldScreen({route}: RootScreenProps<'NewWeld'>) {
 
 function Frame({children}: {children: ReactNode}) {
   const {t} = useTranslation();
-  return <Screen header={<Header title={t('wizard.newWeld')} left={<CloseButton />} />}>{children}</Screen>;
+  return (
+    <Screen
+      header={<Header title={t('wizard.newWeld')} left={<CloseButton />} />}
+    >
+      {children}
+    </Screen>
+  );
 }
 
 function DraftCreation() {
@@ -64,7 +70,12 @@ function DraftCreation() {
   return (
     <Frame>
       {!isAllowed && (
-        <EmptyState icon={Lock} tone="neutral" title={t('wizard.notAllowedTitle')} message={t('wizard.notAllowedMessage')} />
+        <EmptyState
+          icon={Lock}
+          tone="neutral"
+          title={t('wizard.notAllowedTitle')}
+          message={t('wizard.notAllowedMessage')}
+        />
       )}
     </Frame>
   );
@@ -80,9 +91,19 @@ function OtherProjectDraft({draft}: {draft: Draft}) {
         icon={NotebookPen}
         tone="warning"
         title={t('wizard.draft.title')}
-        message={t('wizard.draft.otherProjectMessage', {projectName: draft.project.name})}>
-        <Button label={t('wizard.draft.finish')} onPress={() => navigation.setParams({projectId: draft.project.id})} />
-        <Button variant="destructiveSecondary" label={t('wizard.leave.discard')} onPress={requestDiscard} />
+        message={t('wizard.draft.otherProjectMessage', {
+          projectName: draft.project.name,
+        })}
+      >
+        <Button
+          label={t('wizard.draft.finish')}
+          onPress={() => navigation.setParams({projectId: draft.project.id})}
+        />
+        <Button
+          variant="destructiveSecondary"
+          label={t('wizard.leave.discard')}
+          onPress={requestDiscard}
+        />
       </EmptyState>
       {dialog}
     </Frame>
@@ -93,16 +114,28 @@ function UnreadableDraft() {
   const {t} = useTranslation();
   const draftService = useUserServices().draft;
   const startOver = () =>
-    draftService.archiveUnreadable().catch(() => showBanner({tone: 'failed', message: t('wizard.storage.failed')}));
+    draftService
+      .archiveUnreadable()
+      .catch(() =>
+        showBanner({tone: 'failed', message: t('wizard.storage.failed')}),
+      );
   return (
     <Frame>
       <EmptyState
         icon={FileQuestionMark}
         tone="failed"
         title={t('wizard.draft.unreadableTitle')}
-        message={t('wizard.draft.unreadableMessage')}>
-        <Button label={t('common.tryAgain')} onPress={() => draftService.load()} />
-        <Button variant="secondary" label={t('wizard.draft.startOver')} onPress={startOver} />
+        message={t('wizard.draft.unreadableMessage')}
+      >
+        <Button
+          label={t('common.tryAgain')}
+          onPress={() => draftService.load()}
+        />
+        <Button
+          variant="secondary"
+          label={t('wizard.draft.startOver')}
+          onPress={startOver}
+        />
       </EmptyState>
     </Frame>
   );

@@ -15,7 +15,9 @@ export function PhotoCapture({onClose}: {onClose: () => void}) {
   const {haptics, PhotoCameraView} = useServices().device;
   const draftService = useUserServices().draft;
   const camera = useRef<PhotoCamera>(null);
-  const [status, setStatus] = useState<'ready' | 'capturing' | 'failed'>('ready');
+  const [status, setStatus] = useState<'ready' | 'capturing' | 'failed'>(
+    'ready',
+  );
 
   async function capturePhoto() {
     if (!camera.current) {
@@ -37,11 +39,25 @@ export function PhotoCapture({onClose}: {onClose: () => void}) {
       isFullWidth
       footer={
         <>
-          {status === 'failed' && <InlineError message={t('wizard.photos.captureFailed')} />}
-          <StepFooter onBack={onClose} icon={Camera} label={t('wizard.photos.shutter')} isBusy={status === 'capturing'} onPress={capturePhoto} />
+          {status === 'failed' && (
+            <InlineError message={t('wizard.photos.captureFailed')} />
+          )}
+          <StepFooter
+            onBack={onClose}
+            icon={Camera}
+            label={t('wizard.photos.shutter')}
+            isBusy={status === 'capturing'}
+            onPress={capturePhoto}
+          />
         </>
-      }>
-      <Viewfinder style={styles.camera} renderCamera={cameraProps => <PhotoCameraView {...cameraProps} ref={camera} />} />
+      }
+    >
+      <Viewfinder
+        style={styles.camera}
+        renderCamera={cameraProps => (
+          <PhotoCameraView {...cameraProps} ref={camera} />
+        )}
+      />
     </Screen>
   );
 }

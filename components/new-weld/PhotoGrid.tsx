@@ -16,7 +16,11 @@ import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 import {DraftPhotoImage} from './DraftPhotoImage';
 
-type Props = {photos: DraftPhoto[]; canTakePhoto: boolean; onTakePhoto: () => void};
+type Props = {
+  photos: DraftPhoto[];
+  canTakePhoto: boolean;
+  onTakePhoto: () => void;
+};
 
 export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
   const {t} = useTranslation();
@@ -26,7 +30,11 @@ export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
 
   function removePhoto(photo: DraftPhoto) {
     setPhotoToRemove(null);
-    draftService.removePhoto(photo).catch(() => showBanner({tone: 'failed', message: t('wizard.storage.failed')}));
+    draftService
+      .removePhoto(photo)
+      .catch(() =>
+        showBanner({tone: 'failed', message: t('wizard.storage.failed')}),
+      );
   }
 
   return (
@@ -44,7 +52,14 @@ export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
         </View>
       ))}
       {canTakePhoto && photos.length < MAX_PHOTO_COUNT && (
-        <Touchable onPress={onTakePhoto} style={[styles.tile, styles.take, photos.length === 0 && styles.first]}>
+        <Touchable
+          onPress={onTakePhoto}
+          style={[
+            styles.tile,
+            styles.take,
+            photos.length === 0 && styles.first,
+          ]}
+        >
           <Icon icon={Camera} color="accent" size={40} strokeWidth={1.8} />
           <Text variant="heading" color="accent" align="center">
             {t('wizard.photos.take')}
@@ -65,9 +80,28 @@ export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
 }
 
 const useStyles = createStyles(({colors}) => ({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 12},
-  tile: {width: '48.3%', aspectRatio: 1, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.surface},
-  take: {alignItems: 'center', justifyContent: 'center', gap: 6, padding: 8, borderWidth: 2, borderStyle: 'dashed', borderColor: colors.accent},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 12,
+  },
+  tile: {
+    width: '48.3%',
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+  },
+  take: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: 8,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+  },
   first: {width: '100%', aspectRatio: 1.6},
   remove: {position: 'absolute', top: 4, right: 4},
 }));

@@ -15,7 +15,12 @@ import {StepFooter} from './StepFooter';
 import type {StepProps} from './stepProps';
 import {StepTitle} from './StepTitle';
 
-export function PhotosStep({draft, isSubviewOpen, setSubviewOpen, onBack}: StepProps) {
+export function PhotosStep({
+  draft,
+  isSubviewOpen,
+  setSubviewOpen,
+  onBack,
+}: StepProps) {
   const {t} = useTranslation();
   const {haptics} = useServices().device;
   const draftService = useUserServices().draft;
@@ -39,15 +44,31 @@ export function PhotosStep({draft, isSubviewOpen, setSubviewOpen, onBack}: StepP
     <Screen
       footer={
         <>
-          {wasReviewRefused && !hasPhoto && <InlineError message={t('wizard.photos.required')} />}
-          <StepFooter onBack={onBack} label={t('wizard.photos.next')} onPress={openReview} />
+          {wasReviewRefused && !hasPhoto && (
+            <InlineError message={t('wizard.photos.required')} />
+          )}
+          <StepFooter
+            onBack={onBack}
+            label={t('wizard.photos.next')}
+            onPress={openReview}
+          />
         </>
-      }>
+      }
+    >
       <ResultNotice draft={draft} />
       <ScrollContent>
-        <StepTitle title={t('wizard.photos.title')} hint={t('wizard.photos.hint', {max: MAX_PHOTO_COUNT})} />
-        {permission === 'denied' && <CameraDeniedNotice message={t('wizard.camera.deniedForPhotos')} />}
-        <PhotoGrid photos={draft.photos} canTakePhoto={permission !== 'denied'} onTakePhoto={() => setSubviewOpen(true)} />
+        <StepTitle
+          title={t('wizard.photos.title')}
+          hint={t('wizard.photos.hint', {max: MAX_PHOTO_COUNT})}
+        />
+        {permission === 'denied' && (
+          <CameraDeniedNotice message={t('wizard.camera.deniedForPhotos')} />
+        )}
+        <PhotoGrid
+          photos={draft.photos}
+          canTakePhoto={permission !== 'denied'}
+          onTakePhoto={() => setSubviewOpen(true)}
+        />
         <CoolingNotice draft={draft} />
       </ScrollContent>
     </Screen>

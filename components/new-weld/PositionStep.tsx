@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Draft} from '../../models/draft';
-import {hasGoodPosition, POSITION_TIMEOUT_MS, type PositionSearch} from '../../models/draftPosition';
+import {
+  hasGoodPosition,
+  POSITION_TIMEOUT_MS,
+  type PositionSearch,
+} from '../../models/draftPosition';
 import {formatCoordinate} from '../../models/geo';
 import {useServices, useUserServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
@@ -25,7 +29,9 @@ export function PositionStep({draft, onBack}: StepProps) {
   const {problem, search} = useStore(draftService.position.store);
   // Waiting cannot help while the phone refuses a precise position.
   const isSearching = search !== null && problem === null;
-  const nextLabel = draft.position ? t('wizard.position.next') : t('wizard.position.continueWithout');
+  const nextLabel = draft.position
+    ? t('wizard.position.next')
+    : t('wizard.position.continueWithout');
 
   return (
     <Screen
@@ -36,10 +42,14 @@ export function PositionStep({draft, onBack}: StepProps) {
           isDisabled={isSearching}
           onPress={() => draftService.goToStep('photos')}
         />
-      }>
+      }
+    >
       <ResultNotice draft={draft} />
       <ScrollContent>
-        <StepTitle title={t('wizard.position.title')} hint={t('wizard.position.hint')} />
+        <StepTitle
+          title={t('wizard.position.title')}
+          hint={t('wizard.position.hint')}
+        />
         <LocationNotice />
         {isSearching ? (
           <SearchRing draft={draft} search={search} />
@@ -48,10 +58,17 @@ export function PositionStep({draft, onBack}: StepProps) {
             <PositionRing draft={draft} />
             {!problem && !hasGoodPosition(draft) && (
               <Text color="secondary" align="center">
-                {draft.position ? t('wizard.position.inaccurateMessage') : t('wizard.position.noneMessage')}
+                {draft.position
+                  ? t('wizard.position.inaccurateMessage')
+                  : t('wizard.position.noneMessage')}
               </Text>
             )}
-            <Button variant="secondary" icon={Locate} label={t('wizard.position.retry')} onPress={() => draftService.position.retry()} />
+            <Button
+              variant="secondary"
+              icon={Locate}
+              label={t('wizard.position.retry')}
+              onPress={() => draftService.position.retry()}
+            />
           </>
         )}
       </ScrollContent>
@@ -69,15 +86,23 @@ function SearchRing({draft, search}: {draft: Draft; search: PositionSearch}) {
   // The search is timed by the phone's clock, so only the re-render is needed.
   useCurrentTime(1000);
   const elapsedMs = clock.getTimeMs() - search.startedAtMs;
-  const isFixCurrent = draft.position !== null && (!search.isRetry || draft.position.measuredAtMs >= search.startedAtMs);
+  const isFixCurrent =
+    draft.position !== null &&
+    (!search.isRetry || draft.position.measuredAtMs >= search.startedAtMs);
   return (
     <StatusRing
       tone="accent"
       fraction={elapsedMs / POSITION_TIMEOUT_MS}
-      icon={!isFixCurrent && <Icon icon={Locate} color="accent" size={48} strokeWidth={1.7} />}
+      icon={
+        !isFixCurrent && (
+          <Icon icon={Locate} color="accent" size={48} strokeWidth={1.7} />
+        )
+      }
       title={t('wizard.position.searching')}
       value={isFixCurrent ? formatAccuracy(draft) : undefined}
-      caption={t('wizard.position.secondsLeft', {seconds: Math.ceil((POSITION_TIMEOUT_MS - elapsedMs) / 1000)})}
+      caption={t('wizard.position.secondsLeft', {
+        seconds: Math.ceil((POSITION_TIMEOUT_MS - elapsedMs) / 1000),
+      })}
     />
   );
 }
@@ -88,7 +113,9 @@ function PositionRing({draft}: {draft: Draft}) {
     return (
       <StatusRing
         tone="warning"
-        icon={<Icon icon={LocateOff} color="warning" size={48} strokeWidth={1.7} />}
+        icon={
+          <Icon icon={LocateOff} color="warning" size={48} strokeWidth={1.7} />
+        }
         title={t('wizard.position.none')}
       />
     );

@@ -2,7 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CHECKLIST_ITEMS, isChecklistDone, toggleChecklistItem, type ChecklistItem} from '../../models/draft';
+import {
+  CHECKLIST_ITEMS,
+  isChecklistDone,
+  toggleChecklistItem,
+  type ChecklistItem,
+} from '../../models/draft';
 import {createStyles} from '../../stylesheets/theme';
 import {RADIUS, SOLID_COLORS} from '../../stylesheets/tokens';
 import {useServices, useUserServices} from '../ServicesContext';
@@ -30,13 +35,26 @@ export function PrepareStep({draft}: StepProps) {
   return (
     <Screen
       footer={
-        <Button label={t('wizard.prepare.next')} isDisabled={!isChecklistDone(draft)} onPress={() => draftService.goToStep('barcode')} />
-      }>
+        <Button
+          label={t('wizard.prepare.next')}
+          isDisabled={!isChecklistDone(draft)}
+          onPress={() => draftService.goToStep('barcode')}
+        />
+      }
+    >
       <ScrollContent>
-        <StepTitle title={t('wizard.prepare.title')} hint={t('wizard.prepare.hint')} />
+        <StepTitle
+          title={t('wizard.prepare.title')}
+          hint={t('wizard.prepare.hint')}
+        />
         <View style={styles.list}>
           {CHECKLIST_ITEMS.map(item => (
-            <ChecklistCard key={item} item={item} isChecked={draft.checkedItems.includes(item)} onPress={() => toggleItem(item)} />
+            <ChecklistCard
+              key={item}
+              item={item}
+              isChecked={draft.checkedItems.includes(item)}
+              onPress={() => toggleItem(item)}
+            />
           ))}
         </View>
         <LowStorageNotice />
@@ -52,9 +70,16 @@ function ChecklistCard({item, isChecked, onPress}: CardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress} style={[styles.card, isChecked && styles.checkedCard]}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.card, isChecked && styles.checkedCard]}
+    >
       <View style={[styles.box, isChecked && styles.checkedBox]}>
-        {isChecked && <Icon icon={Check} color="onSolid" size={28} strokeWidth={3} />}
+        {isChecked && (
+          <Icon icon={Check} color="onSolid" size={28} strokeWidth={3} />
+        )}
       </View>
       <View style={styles.texts}>
         <Text variant="heading">{t(`wizard.prepare.${item}`)}</Text>
@@ -79,7 +104,15 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: RADIUS,
   },
   checkedCard: {borderColor: colors.ok, backgroundColor: colors.okBackground},
-  box: {width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderColor: colors.secondary, borderRadius: 10},
+  box: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.secondary,
+    borderRadius: 10,
+  },
   checkedBox: {borderColor: SOLID_COLORS.ok, backgroundColor: SOLID_COLORS.ok},
   texts: {flex: 1, gap: 2},
 }));

@@ -25,7 +25,11 @@ const MINUTE_MS = 60_000;
 export function RecordPicker({onBack}: {onBack: () => void}) {
   const {t} = useTranslation();
   return (
-    <Screen footer={<Button variant="secondary" label={t('common.back')} onPress={onBack} />}>
+    <Screen
+      footer={
+        <Button variant="secondary" label={t('common.back')} onPress={onBack} />
+      }
+    >
       <RecordList />
     </Screen>
   );
@@ -40,7 +44,12 @@ function RecordList() {
 
   if (isError) {
     return (
-      <EmptyState icon={BluetoothOff} tone="failed" title={t('wizard.records.failedTitle')} message={t('wizard.records.failedMessage')}>
+      <EmptyState
+        icon={BluetoothOff}
+        tone="failed"
+        title={t('wizard.records.failedTitle')}
+        message={t('wizard.records.failedMessage')}
+      >
         <Button label={t('common.tryAgain')} onPress={() => refetch()} />
       </EmptyState>
     );
@@ -49,12 +58,21 @@ function RecordList() {
     return <SkeletonRows rowCount={4} />;
   }
   if (records.length === 0) {
-    return <EmptyState icon={ListChecks} title={t('wizard.records.emptyTitle')} message={t('wizard.records.emptyMessage')} />;
+    return (
+      <EmptyState
+        icon={ListChecks}
+        title={t('wizard.records.emptyTitle')}
+        message={t('wizard.records.emptyMessage')}
+      />
+    );
   }
   return (
     <ScrollView>
       <View style={styles.title}>
-        <StepTitle title={t('wizard.records.title')} hint={t('wizard.records.hint')} />
+        <StepTitle
+          title={t('wizard.records.title')}
+          hint={t('wizard.records.hint')}
+        />
       </View>
       {records.map(record => (
         <ListRow
@@ -68,11 +86,16 @@ function RecordList() {
       ))}
       {selected && (
         <Dialog
-          title={t('wizard.records.confirmTitle', {weldNo: selected.unitWeldNo})}
+          title={t('wizard.records.confirmTitle', {
+            weldNo: selected.unitWeldNo,
+          })}
           message={t('wizard.records.confirmMessage')}
           confirmLabel={t('wizard.records.confirm')}
-          onConfirm={() => draftService.update(draft => acceptSelectedRecord(draft, selected))}
-          onCancel={() => setSelected(null)}>
+          onConfirm={() =>
+            draftService.update(draft => acceptSelectedRecord(draft, selected))
+          }
+          onCancel={() => setSelected(null)}
+        >
           <Text variant="strong">{getSummary(selected)}</Text>
         </Dialog>
       )}
@@ -89,11 +112,15 @@ function useRecordSummaryText() {
     if (hours >= 48) {
       return t('wizard.records.daysAgo', {value: Math.floor(hours / 24)});
     }
-    return hours >= 2 ? t('wizard.records.hoursAgo', {value: hours}) : t('wizard.records.minutesAgo', {value: minutes});
+    return hours >= 2
+      ? t('wizard.records.hoursAgo', {value: hours})
+      : t('wizard.records.minutesAgo', {value: minutes});
   }
 
   return ({startedAt, durationS}: CapturedRecord) => {
-    const age = formatAge(Math.round((timeMs - Date.parse(startedAt)) / MINUTE_MS));
+    const age = formatAge(
+      Math.round((timeMs - Date.parse(startedAt)) / MINUTE_MS),
+    );
     return t('wizard.records.summary', {age, durationS});
   };
 }

@@ -24,7 +24,9 @@ export function RecordSummary({draft: {barcode, record}}: {draft: Draft}) {
         </Text>
         <View style={styles.result}>
           <OutcomeBadge outcome={record.result} errorCode={record.errorCode} />
-          <Text color="secondary">{t('wizard.records.name', {weldNo: record.unitWeldNo})}</Text>
+          <Text color="secondary">
+            {t('wizard.records.name', {weldNo: record.unitWeldNo})}
+          </Text>
         </View>
       </View>
       <JointSchematic weld={{...record, ...fitting}} />
@@ -34,5 +36,10 @@ export function RecordSummary({draft: {barcode, record}}: {draft: Draft}) {
 
 const styles = StyleSheet.create({
   titles: {gap: 6},
-  result: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10},
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 10,
+  },
 });

@@ -10,7 +10,10 @@ export function RepeatNotice({warning}: {warning: RepeatWarning}) {
   const {t} = useTranslation();
   const {formatNumber} = useFormat();
   const {okCount: count, nearestDistanceM, isProbablySameJoint} = warning;
-  const distance = nearestDistanceM === null ? null : formatNumber(Math.floor(nearestDistanceM));
+  const distance =
+    nearestDistanceM === null
+      ? null
+      : formatNumber(Math.floor(nearestDistanceM));
 
   if (isProbablySameJoint) {
     return (
@@ -22,6 +25,16 @@ export function RepeatNotice({warning}: {warning: RepeatWarning}) {
       />
     );
   }
-  const sentences = [distance !== null && t('wizard.repeat.nearest', {distance}), t('wizard.repeat.message')];
-  return <Notice tone="warning" icon={Copy} title={t('wizard.repeat.title', {count})} message={sentences.filter(Boolean).join(' ')} />;
+  const sentences = [
+    distance !== null && t('wizard.repeat.nearest', {distance}),
+    t('wizard.repeat.message'),
+  ];
+  return (
+    <Notice
+      tone="warning"
+      icon={Copy}
+      title={t('wizard.repeat.title', {count})}
+      message={sentences.filter(Boolean).join(' ')}
+    />
+  );
 }

@@ -12,7 +12,14 @@ export function ResultNotice({draft: {record}}: {draft: Draft}) {
   }
   const sentences = [
     t(`wizard.result.${record.result}`, {weldNo: record.unitWeldNo}),
-    record.errorCode !== null && t('wizard.review.errorCode', {code: record.errorCode}),
+    record.errorCode !== null &&
+      t('wizard.review.errorCode', {code: record.errorCode}),
   ];
-  return <Notice isStrip {...OUTCOME_STYLES[record.result]} message={sentences.filter(Boolean).join(' · ')} />;
+  return (
+    <Notice
+      isStrip
+      {...OUTCOME_STYLES[record.result]}
+      message={sentences.filter(Boolean).join(' · ')}
+    />
+  );
 }

@@ -23,7 +23,11 @@ import {StepFooter} from './StepFooter';
 import type {StepProps} from './stepProps';
 import {useSaveWeld} from './useSaveWeld';
 
-export function ReviewStep({draft, onBack, onSaved}: StepProps & {onSaved: () => void}) {
+export function ReviewStep({
+  draft,
+  onBack,
+  onSaved,
+}: StepProps & {onSaved: () => void}) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormat(draft.project.timeZone);
   const {status, saveWeld} = useSaveWeld(draft, onSaved);
@@ -33,17 +37,48 @@ export function ReviewStep({draft, onBack, onSaved}: StepProps & {onSaved: () =>
     <Screen
       footer={
         <>
-          {status === 'failed' && <InlineError message={t('wizard.review.saveFailed')} />}
-          <StepFooter onBack={onBack} icon={Check} label={t('wizard.review.save')} isBusy={status === 'saving'} onPress={saveWeld} />
+          {status === 'failed' && (
+            <InlineError message={t('wizard.review.saveFailed')} />
+          )}
+          <StepFooter
+            onBack={onBack}
+            icon={Check}
+            label={t('wizard.review.save')}
+            isBusy={status === 'saving'}
+            onPress={saveWeld}
+          />
         </>
-      }>
+      }
+    >
       <ScrollContent>
         <RecordSummary draft={draft} />
         <ValueGrid>
-          {record && <LabeledValue label={t('wizard.review.started')} value={formatDateTime(record.startedAt)} />}
-          {record && <LabeledValue label={t('wizard.review.unit')} value={record.unitSerial} />}
-          {barcode && <LabeledValue isWide label={t('wizard.steps.barcode')} value={formatBarcode(barcode.code)} />}
-          {traceabilityCode !== null && <LabeledValue isWide label={t('wizard.barcode.traceability')} value={formatBarcode(traceabilityCode)} />}
+          {record && (
+            <LabeledValue
+              label={t('wizard.review.started')}
+              value={formatDateTime(record.startedAt)}
+            />
+          )}
+          {record && (
+            <LabeledValue
+              label={t('wizard.review.unit')}
+              value={record.unitSerial}
+            />
+          )}
+          {barcode && (
+            <LabeledValue
+              isWide
+              label={t('wizard.steps.barcode')}
+              value={formatBarcode(barcode.code)}
+            />
+          )}
+          {traceabilityCode !== null && (
+            <LabeledValue
+              isWide
+              label={t('wizard.barcode.traceability')}
+              value={formatBarcode(traceabilityCode)}
+            />
+          )}
         </ValueGrid>
         <PositionReview draft={draft} />
         <Section title={t('wizard.steps.photos')}>
@@ -65,12 +100,18 @@ function PositionReview({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const draftService = useUserServices().draft;
   const {position} = draft;
-  const value = position ? `${formatCoordinate(position)} · ±${Math.ceil(position.accuracyM)} m` : t('wizard.position.none');
+  const value = position
+    ? `${formatCoordinate(position)} · ±${Math.ceil(position.accuracyM)} m`
+    : t('wizard.position.none');
   return (
     <>
       <View style={styles.position}>
         <View style={styles.positionValue}>
-          <LabeledValue isWide label={t('wizard.steps.position')} value={value} />
+          <LabeledValue
+            isWide
+            label={t('wizard.steps.position')}
+            value={value}
+          />
         </View>
         <Button
           isCompact
@@ -81,7 +122,15 @@ function PositionReview({draft}: {draft: Draft}) {
         />
       </View>
       {!hasGoodPosition(draft) && (
-        <Notice tone="warning" icon={MapPinOff} message={position ? t('wizard.position.inaccurateMessage') : t('wizard.position.noneMessage')} />
+        <Notice
+          tone="warning"
+          icon={MapPinOff}
+          message={
+            position
+              ? t('wizard.position.inaccurateMessage')
+              : t('wizard.position.noneMessage')
+          }
+        />
       )}
     </>
   );
@@ -89,6 +138,11 @@ function PositionReview({draft}: {draft: Draft}) {
 
 const styles = StyleSheet.create({
   photos: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  position: {flexDirection: 'row', alignItems: 'center', gap: 12, marginVertical: -6},
+  position: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginVertical: -6,
+  },
   positionValue: {flex: 1},
 });

@@ -3,7 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 
 import {useTheme} from '../../stylesheets/theme';
-import {MAX_BAR_FONT_SCALE, TONE_COLORS, type Tone} from '../../stylesheets/tokens';
+import {
+  MAX_BAR_FONT_SCALE,
+  TONE_COLORS,
+  type Tone,
+} from '../../stylesheets/tokens';
 import {Text} from '../ui/Text';
 
 const SIZE = 244;
@@ -23,10 +27,23 @@ type Props = {
   caption?: string;
 };
 
-export function StatusRing({tone, fraction = 0, icon, title, value, caption}: Props) {
+export function StatusRing({
+  tone,
+  fraction = 0,
+  icon,
+  title,
+  value,
+  caption,
+}: Props) {
   const {colors} = useTheme();
   const {color, background} = TONE_COLORS[tone];
-  const circle = {cx: CENTER, cy: CENTER, r: RING_RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH};
+  const circle = {
+    cx: CENTER,
+    cy: CENTER,
+    r: RING_RADIUS,
+    fill: 'none',
+    strokeWidth: STROKE_WIDTH,
+  };
   return (
     <View style={styles.ring}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -37,14 +54,22 @@ export function StatusRing({tone, fraction = 0, icon, title, value, caption}: Pr
               {...circle}
               stroke={colors[color]}
               strokeLinecap="round"
-              strokeDasharray={`${CIRCUMFERENCE * Math.min(fraction, 1)} ${CIRCUMFERENCE}`}
+              strokeDasharray={`${
+                CIRCUMFERENCE * Math.min(fraction, 1)
+              } ${CIRCUMFERENCE}`}
               transform={`rotate(-90 ${CENTER} ${CENTER})`}
             />
           )}
         </Svg>
       </View>
       {icon}
-      <Text aria-live="polite" variant="heading" color={color} align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text
+        aria-live="polite"
+        variant="heading"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {title}
       </Text>
       {value !== undefined && (
@@ -53,7 +78,12 @@ export function StatusRing({tone, fraction = 0, icon, title, value, caption}: Pr
         </Text>
       )}
       {caption !== undefined && (
-        <Text variant="detail" color="secondary" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text
+          variant="detail"
+          color="secondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {caption}
         </Text>
       )}
@@ -62,6 +92,14 @@ export function StatusRing({tone, fraction = 0, icon, title, value, caption}: Pr
 }
 
 const styles = StyleSheet.create({
-  ring: {width: SIZE, height: SIZE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', gap: 4, paddingHorizontal: 32},
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 32,
+  },
   value: {fontSize: 52, lineHeight: 58, fontVariant: ['tabular-nums']},
 });

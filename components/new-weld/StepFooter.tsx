@@ -11,7 +11,12 @@ export function StepFooter({onBack, ...mainAction}: Props) {
   const {t} = useTranslation();
   return (
     <View style={styles.row}>
-      <Button variant="secondary" label={t('common.back')} onPress={onBack} style={styles.back} />
+      <Button
+        variant="secondary"
+        label={t('common.back')}
+        onPress={onBack}
+        style={styles.back}
+      />
       <Button {...mainAction} style={styles.main} />
     </View>
   );

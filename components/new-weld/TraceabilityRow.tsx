@@ -22,16 +22,27 @@ export function TraceabilityRow({draft, onUseAsBarcode}: Props) {
     <View>
       <View style={styles.row}>
         <View style={styles.value}>
-          <LabeledValue isWide label={t('wizard.barcode.traceability')} value={formatBarcode(code)} />
+          <LabeledValue
+            isWide
+            label={t('wizard.barcode.traceability')}
+            value={formatBarcode(code)}
+          />
         </View>
         <IconButton
           icon={X}
           label={t('wizard.barcode.removeTraceability')}
-          onPress={() => draftService.update(current => setTraceabilityCode(current, null))}
+          onPress={() =>
+            draftService.update(current => setTraceabilityCode(current, null))
+          }
         />
       </View>
       {!draft.barcode && findBarcodeProblem(code) === null && (
-        <Button isCompact variant="link" label={t('wizard.barcode.useAsBarcode')} onPress={() => onUseAsBarcode(code)} />
+        <Button
+          isCompact
+          variant="link"
+          label={t('wizard.barcode.useAsBarcode')}
+          onPress={() => onUseAsBarcode(code)}
+        />
       )}
     </View>
   );

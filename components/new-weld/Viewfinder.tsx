@@ -28,7 +28,10 @@ export function Viewfinder({renderCamera, style}: Props) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isAvailable, setIsAvailable] = useState(true);
   const onUnavailable = useCallback(() => setIsAvailable(false), []);
-  useEffect(() => appLifecycle.watchForeground(setIsForeground), [appLifecycle]);
+  useEffect(
+    () => appLifecycle.watchForeground(setIsForeground),
+    [appLifecycle],
+  );
 
   if (!isAvailable) {
     return (
@@ -37,18 +40,27 @@ export function Viewfinder({renderCamera, style}: Props) {
           tone="warning"
           icon={CameraOff}
           message={t('wizard.camera.unavailable')}
-          action={{label: t('common.tryAgain'), onPress: () => setIsAvailable(true)}}
+          action={{
+            label: t('common.tryAgain'),
+            onPress: () => setIsAvailable(true),
+          }}
         />
       </View>
     );
   }
   return (
     <View style={[styles.viewfinder, style]}>
-      {renderCamera({isActive: isFocused && isForeground, isTorchOn, onUnavailable})}
+      {renderCamera({
+        isActive: isFocused && isForeground,
+        isTorchOn,
+        onUnavailable,
+      })}
       <IconButton
         variant="overlay"
         icon={isTorchOn ? FlashlightOff : Flashlight}
-        label={isTorchOn ? t('wizard.camera.torchOff') : t('wizard.camera.torchOn')}
+        label={
+          isTorchOn ? t('wizard.camera.torchOff') : t('wizard.camera.torchOn')
+        }
         onPress={() => setIsTorchOn(!isTorchOn)}
         style={styles.torch}
       />

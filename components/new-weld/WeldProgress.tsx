@@ -26,14 +26,23 @@ const IDLE_STATES = {
   needsRecord: {tone: 'warning', icon: ListChecks},
 } satisfies Record<string, {tone: Tone; icon: LucideIcon}>;
 
-function getIdleState(phase: WeldPhase, isReconnecting: boolean): keyof typeof IDLE_STATES {
+function getIdleState(
+  phase: WeldPhase,
+  isReconnecting: boolean,
+): keyof typeof IDLE_STATES {
   if (phase === 'disconnected') {
     return isReconnecting ? 'reconnecting' : phase;
   }
-  return phase === 'preparing' || phase === 'waiting' || phase === 'reading' ? phase : 'needsRecord';
+  return phase === 'preparing' || phase === 'waiting' || phase === 'reading'
+    ? phase
+    : 'needsRecord';
 }
 
-type Props = {phase: WeldPhase; status: UnitStatus | undefined; isReconnecting: boolean};
+type Props = {
+  phase: WeldPhase;
+  status: UnitStatus | undefined;
+  isReconnecting: boolean;
+};
 
 /** The ring of the weld step, with the unit's live values while it welds. */
 export function WeldProgress({phase, status, isReconnecting}: Props) {
@@ -46,7 +55,14 @@ export function WeldProgress({phase, status, isReconnecting}: Props) {
     return (
       <StatusRing
         tone={tone}
-        icon={<Icon icon={icon} color={TONE_COLORS[tone].color} size={48} strokeWidth={1.7} />}
+        icon={
+          <Icon
+            icon={icon}
+            color={TONE_COLORS[tone].color}
+            size={48}
+            strokeWidth={1.7}
+          />
+        }
         title={t(`wizard.weld.${state}`)}
         caption={t(`wizard.weld.${state}Hint`)}
       />
@@ -65,7 +81,9 @@ export function WeldProgress({phase, status, isReconnecting}: Props) {
         fraction={elapsedS / Math.max(plannedDurationS, 1)}
         title={t('wizard.weld.welding')}
         value={formatCountdown(plannedDurationS - elapsedS)}
-        caption={t('wizard.weld.remaining', {total: formatCountdown(plannedDurationS)})}
+        caption={t('wizard.weld.remaining', {
+          total: formatCountdown(plannedDurationS),
+        })}
       />
       <View style={styles.values}>
         {values.map(({label, value, unit}) => (

@@ -30,31 +30,67 @@ function UnitLine() {
   const {t} = useTranslation();
   const {bluetooth, connection} = useStore(useServices().unit.store);
   if (connection.phase === 'connected') {
-    return <Line icon={BluetoothConnected} color="ok" text={t('wizard.weld.unitConnected', {serial: connection.serial})} />;
+    return (
+      <Line
+        icon={BluetoothConnected}
+        color="ok"
+        text={t('wizard.weld.unitConnected', {serial: connection.serial})}
+      />
+    );
   }
-  const text = bluetooth === 'off' ? t('wizard.weld.bluetoothOff') : t('wizard.weld.unitDisconnected');
+  const text =
+    bluetooth === 'off'
+      ? t('wizard.weld.bluetoothOff')
+      : t('wizard.weld.unitDisconnected');
   return <Line icon={BluetoothOff} color="warning" text={text} />;
 }
 
 function PositionLine({draft}: {draft: Draft}) {
   const {t} = useTranslation();
-  const problem = useStore(useUserServices().draft.position.store, state => state.problem);
+  const problem = useStore(
+    useUserServices().draft.position.store,
+    state => state.problem,
+  );
   if (draft.position) {
     const accuracy = Math.ceil(draft.position.accuracyM);
     return hasGoodPosition(draft) ? (
-      <Line icon={LocateFixed} color="ok" text={t('wizard.position.found', {accuracy})} />
+      <Line
+        icon={LocateFixed}
+        color="ok"
+        text={t('wizard.position.found', {accuracy})}
+      />
     ) : (
-      <Line icon={Locate} color="warning" text={t('wizard.position.inaccurate', {accuracy})} />
+      <Line
+        icon={Locate}
+        color="warning"
+        text={t('wizard.position.inaccurate', {accuracy})}
+      />
     );
   }
   return problem ? (
-    <Line icon={LocateOff} color="warning" text={t(`wizard.position.${problem}Title`)} />
+    <Line
+      icon={LocateOff}
+      color="warning"
+      text={t(`wizard.position.${problem}Title`)}
+    />
   ) : (
-    <Line icon={Locate} color="secondary" text={t('wizard.position.searchingLine')} />
+    <Line
+      icon={Locate}
+      color="secondary"
+      text={t('wizard.position.searchingLine')}
+    />
   );
 }
 
-function Line({icon, color, text}: {icon: LucideIcon; color: ColorName; text: string}) {
+function Line({
+  icon,
+  color,
+  text,
+}: {
+  icon: LucideIcon;
+  color: ColorName;
+  text: string;
+}) {
   const styles = useStyles();
   return (
     <View style={styles.line}>
@@ -65,7 +101,11 @@ function Line({icon, color, text}: {icon: LucideIcon; color: ColorName; text: st
 }
 
 const useStyles = createStyles(({colors}) => ({
-  lines: {marginHorizontal: -PAGE_MARGIN, borderTopWidth: 1, borderTopColor: colors.separator},
+  lines: {
+    marginHorizontal: -PAGE_MARGIN,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+  },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -20,7 +20,12 @@ import type {StepProps} from './stepProps';
 import {WeldProgress} from './WeldProgress';
 import {WeldStatusLines} from './WeldStatusLines';
 
-export function WeldStep({draft, isSubviewOpen, setSubviewOpen, onBack}: StepProps) {
+export function WeldStep({
+  draft,
+  isSubviewOpen,
+  setSubviewOpen,
+  onBack,
+}: StepProps) {
   const {t} = useTranslation();
   const unitState = useStore(useServices().unit.store);
   const connected = getConnectedUnit(unitState);
@@ -40,15 +45,25 @@ export function WeldStep({draft, isSubviewOpen, setSubviewOpen, onBack}: StepPro
         ) : (
           <>
             {draft.barcode && <FittingCard barcode={draft.barcode.code} />}
-            {draft.baseline && <BaselineNotice phase={phase} baseline={draft.baseline} />}
+            {draft.baseline && (
+              <BaselineNotice phase={phase} baseline={draft.baseline} />
+            )}
             <WeldProgress
               phase={phase}
               status={connected?.status}
-              isReconnecting={draft.baseline !== null && unitState.connection.phase === 'reconnecting'}
+              isReconnecting={
+                draft.baseline !== null &&
+                unitState.connection.phase === 'reconnecting'
+              }
             />
             <WeldStatusLines draft={draft} />
             {connected && phase !== 'welding' && (
-              <Button variant="secondary" icon={ListChecks} label={t('wizard.records.open')} onPress={() => setSubviewOpen(true)} />
+              <Button
+                variant="secondary"
+                icon={ListChecks}
+                label={t('wizard.records.open')}
+                onPress={() => setSubviewOpen(true)}
+              />
             )}
           </>
         )}
@@ -62,9 +77,16 @@ function WeldFooter({phase, onBack}: {phase: WeldPhase; onBack: () => void}) {
   const navigation = useNavigation();
   const draftService = useUserServices().draft;
   if (phase === 'disconnected') {
-    return <StepFooter onBack={onBack} label={t('wizard.weld.connect')} onPress={() => navigation.navigate('Pairing')} />;
+    return (
+      <StepFooter
+        onBack={onBack}
+        label={t('wizard.weld.connect')}
+        onPress={() => navigation.navigate('Pairing')}
+      />
+    );
   }
-  const pendingLabel = phase === 'welding' ? t('wizard.weld.running') : t('wizard.weld.pending');
+  const pendingLabel =
+    phase === 'welding' ? t('wizard.weld.running') : t('wizard.weld.pending');
   return (
     <StepFooter
       onBack={onBack}
@@ -76,21 +98,43 @@ function WeldFooter({phase, onBack}: {phase: WeldPhase; onBack: () => void}) {
 }
 
 /** Explains why a record will not be accepted by itself. */
-function BaselineNotice({phase, baseline}: {phase: WeldPhase; baseline: UnitBaseline}) {
+function BaselineNotice({
+  phase,
+  baseline,
+}: {
+  phase: WeldPhase;
+  baseline: UnitBaseline;
+}) {
   const {t} = useTranslation();
   const draftService = useUserServices().draft;
   const {serial, weldNo} = baseline;
 
-  if (baseline.wasWelding && (phase === 'startedEarlier' || phase === 'waiting')) {
-    return <Notice tone="warning" icon={TriangleAlert} message={t('wizard.weld.startedEarlier', {weldNo})} />;
+  if (
+    baseline.wasWelding &&
+    (phase === 'startedEarlier' || phase === 'waiting')
+  ) {
+    return (
+      <Notice
+        tone="warning"
+        icon={TriangleAlert}
+        message={t('wizard.weld.startedEarlier', {weldNo})}
+      />
+    );
   }
-  if (phase === 'otherUnit' || phase === 'counterReset' || phase === 'recordMissing') {
+  if (
+    phase === 'otherUnit' ||
+    phase === 'counterReset' ||
+    phase === 'recordMissing'
+  ) {
     return (
       <Notice
         tone="warning"
         icon={TriangleAlert}
         message={t(`wizard.weld.${phase}`, {serial, weldNo: weldNo + 1})}
-        action={{label: t('wizard.weld.waitForNext'), onPress: () => draftService.resetBaseline()}}
+        action={{
+          label: t('wizard.weld.waitForNext'),
+          onPress: () => draftService.resetBaseline(),
+        }}
       />
     );
   }

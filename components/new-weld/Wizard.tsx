@@ -6,7 +6,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {DRAFT_STEPS, isDraftEmpty, type Draft, type DraftStep} from '../../models/draft';
+import {
+  DRAFT_STEPS,
+  isDraftEmpty,
+  type Draft,
+  type DraftStep,
+} from '../../models/draft';
 import {useServices, useUserServices} from '../ServicesContext';
 import {Menu} from '../ui/Menu';
 import {Notice} from '../ui/Notice';
@@ -25,7 +30,10 @@ export function Wizard({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const {screenLock} = useServices().device;
   const draftService = useUserServices().draft;
-  const isWriteFailing = useStore(draftService.store, state => state.isWriteFailing);
+  const isWriteFailing = useStore(
+    draftService.store,
+    state => state.isWriteFailing,
+  );
   const [subviewStep, setSubviewStep] = useState<DraftStep | null>(null);
   const [isLeaveMenuOpen, setIsLeaveMenuOpen] = useState(false);
   const exitTo = useWizardExit(goBack);
@@ -33,14 +41,17 @@ export function Wizard({draft}: {draft: Draft}) {
   const isAwaitingRecord = draft.record === null;
 
   useEffect(() => draftService.openWizard(), [draftService]);
-  useEffect(() => (isAwaitingRecord ? screenLock.keepAwake() : undefined), [isAwaitingRecord, screenLock]);
+  useEffect(
+    () => (isAwaitingRecord ? screenLock.keepAwake() : undefined),
+    [isAwaitingRecord, screenLock],
+  );
   if (subviewStep !== null && subviewStep !== draft.step) {
     setSubviewStep(null);
   }
 
   function requestClose() {
     if (isDraftEmpty(draft)) {
-      exitTo('previous');
+      discard.requestDiscard();
     } else {
       setIsLeaveMenuOpen(true);
     }
@@ -73,7 +84,10 @@ export function Wizard({draft}: {draft: Draft}) {
           tone="failed"
           icon={HardDrive}
           message={t('wizard.storage.writeFailing')}
-          action={{label: t('common.retry'), onPress: () => draftService.retryWrite()}}
+          action={{
+            label: t('common.retry'),
+            onPress: () => draftService.retryWrite(),
+          }}
         />
       )}
       {draft.step === 'prepare' && <PrepareStep {...stepProps} />}
@@ -81,13 +95,24 @@ export function Wizard({draft}: {draft: Draft}) {
       {draft.step === 'weld' && <WeldStep {...stepProps} />}
       {draft.step === 'position' && <PositionStep {...stepProps} />}
       {draft.step === 'photos' && <PhotosStep {...stepProps} />}
-      {draft.step === 'review' && <ReviewStep {...stepProps} onSaved={() => exitTo('live')} />}
+      {draft.step === 'review' && (
+        <ReviewStep {...stepProps} onSaved={() => exitTo('live')} />
+      )}
       {isLeaveMenuOpen && (
         <Menu
           title={t('wizard.leave.title')}
           items={[
-            {icon: Clock, label: t('wizard.leave.keep'), onPress: () => exitTo('previous')},
-            {icon: Trash, label: t('wizard.leave.discard'), isDestructive: true, onPress: discard.requestDiscard},
+            {
+              icon: Clock,
+              label: t('wizard.leave.keep'),
+              onPress: () => exitTo('previous'),
+            },
+            {
+              icon: Trash,
+              label: t('wizard.leave.discard'),
+              isDestructive: true,
+              onPress: discard.requestDiscard,
+            },
           ]}
           onClose={() => setIsLeaveMenuOpen(false)}
         />

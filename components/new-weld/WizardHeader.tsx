@@ -30,13 +30,21 @@ export function WizardHeader({draft, onClose}: Props) {
         <IconButton
           variant="bar"
           icon={isConnected ? BluetoothConnected : BluetoothOff}
-          label={isConnected ? t('wizard.unitConnected') : t('wizard.unitDisconnected')}
+          label={
+            isConnected
+              ? t('wizard.unitConnected')
+              : t('wizard.unitDisconnected')
+          }
           onPress={() => navigation.navigate('Pairing')}
         />
-      }>
+      }
+    >
       <View aria-hidden style={styles.progress}>
         {DRAFT_STEPS.map((step, index) => (
-          <View key={step} style={[styles.segment, index <= stepIndex && styles.reached]} />
+          <View
+            key={step}
+            style={[styles.segment, index <= stepIndex && styles.reached]}
+          />
         ))}
       </View>
     </Header>
@@ -44,7 +52,18 @@ export function WizardHeader({draft, onClose}: Props) {
 }
 
 const useStyles = createStyles(({colors}) => ({
-  progress: {flexDirection: 'row', gap: 4, paddingHorizontal: PAGE_MARGIN, paddingTop: 2, paddingBottom: 12},
-  segment: {flex: 1, height: 5, borderRadius: 3, backgroundColor: colors.barHighlight},
+  progress: {
+    flexDirection: 'row',
+    gap: 4,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: 2,
+    paddingBottom: 12,
+  },
+  segment: {
+    flex: 1,
+    height: 5,
+    borderRadius: 3,
+    backgroundColor: colors.barHighlight,
+  },
   reached: {backgroundColor: colors.create},
 }));

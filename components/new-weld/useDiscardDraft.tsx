@@ -27,11 +27,14 @@ export function useDiscardDraft(draft: Draft, onDiscarded?: () => void) {
   }
 
   return {
-    requestDiscard: () => (draft.record ? setIsConfirming(true) : void discardDraft()),
+    requestDiscard: () =>
+      draft.record ? setIsConfirming(true) : discardDraft(),
     dialog: isConfirming && draft.record && (
       <Dialog
         isDestructive
-        title={t('wizard.leave.confirmTitle', {weldNo: draft.record.unitWeldNo})}
+        title={t('wizard.leave.confirmTitle', {
+          weldNo: draft.record.unitWeldNo,
+        })}
         message={t('wizard.leave.confirmMessage')}
         confirmLabel={t('wizard.leave.confirm')}
         cancelLabel={t('wizard.leave.cancel')}

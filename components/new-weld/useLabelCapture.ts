@@ -11,7 +11,9 @@ export function useLabelCapture() {
   const [isRescanning, setIsRescanning] = useState(false);
 
   async function captureCode(barcode: string, traceabilityCode: string | null) {
-    await draftService.update(draft => replaceLabels(draft, barcode, traceabilityCode, clock.getTimeMs()));
+    await draftService.update(draft =>
+      replaceLabels(draft, barcode, traceabilityCode, clock.getTimeMs()),
+    );
     haptics.triggerHaptic('success');
     setIsRescanning(false);
   }
@@ -30,5 +32,10 @@ export function useLabelCapture() {
     }
   }
 
-  return {isRescanning, startRescan: () => setIsRescanning(true), captureScan, captureCode};
+  return {
+    isRescanning,
+    startRescan: () => setIsRescanning(true),
+    captureScan,
+    captureCode,
+  };
 }

@@ -8,14 +8,20 @@ import {useServices} from '../ServicesContext';
 import {useQueuedWelds} from '../sync/useQueuedWelds';
 
 /** Uses the cached project and the queue, so it works offline. */
-export function useRepeatWarning({barcode, position, project}: Draft): RepeatWarning | null {
+export function useRepeatWarning({
+  barcode,
+  position,
+  project,
+}: Draft): RepeatWarning | null {
   const {api} = useServices();
   const {data: components} = useQuery(getComponentsQuery(api, project.id));
   const {data: pins} = useQuery(getPinsQuery(api, project.id));
   const queue = useQueuedWelds(project.id);
 
   return useMemo(
-    () => barcode && findRepeatWarning(barcode.code, position, {components, pins, queue}),
+    () =>
+      barcode &&
+      findRepeatWarning(barcode.code, position, {components, pins, queue}),
     [barcode, components, pins, position, queue],
   );
 }

@@ -25,7 +25,9 @@ export function useSaveWeld(draft: Draft, onSaved: () => void) {
     haptics.triggerHaptic('success');
     showBanner({
       tone: 'ok',
-      message: isOnline ? t('wizard.review.saved', {weldNo}) : t('wizard.review.savedOffline', {weldNo}),
+      message: isOnline
+        ? t('wizard.review.saved', {weldNo})
+        : t('wizard.review.savedOffline', {weldNo}),
     });
     onSaved();
   }

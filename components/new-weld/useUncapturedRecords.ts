@@ -10,9 +10,14 @@ import {useServices, useUserServices} from '../ServicesContext';
 
 /** A unit moves between sites, so its records may be logged in any project. */
 function getCachedWelds(queryClient: QueryClient): Weld[] {
-  const projects = queryClient.getQueryData<Project[]>(queryKeys.projects) ?? [];
+  const projects =
+    queryClient.getQueryData<Project[]>(queryKeys.projects) ?? [];
   return projects
-    .flatMap(({id}) => queryClient.getQueriesData<WeldPages>({queryKey: queryKeys.weldLists(id)}))
+    .flatMap(({id}) =>
+      queryClient.getQueriesData<WeldPages>({
+        queryKey: queryKeys.weldLists(id),
+      }),
+    )
     .flatMap(([, pages]) => flattenPages(pages));
 }
 
@@ -24,10 +29,18 @@ export function useUncapturedRecords() {
 
   return useQuery({
     // The list is read again when the unit finishes a weld or reconnects.
-    queryKey: ['unitRecords', connected?.serial, connected?.status.weldNo, connected?.status.isWelding],
+    queryKey: [
+      'unitRecords',
+      connected?.serial,
+      connected?.status.weldNo,
+      connected?.status.isWelding,
+    ],
     async queryFn() {
       const records = await draft.matcher.readRecentRecords();
-      const capturedWelds = [...getCachedWelds(queryClient), ...sync.store.getState().entries.map(({input}) => input)];
+      const capturedWelds = [
+        ...getCachedWelds(queryClient),
+        ...sync.store.getState().entries.map(({input}) => input),
+      ];
       const capturedKeys = new Set(capturedWelds.map(getRecordKey));
       return records.filter(record => !capturedKeys.has(getRecordKey(record)));
     },

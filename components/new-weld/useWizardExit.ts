@@ -6,7 +6,9 @@ import type {RootScreenProps} from '../../navigation/routes';
 /** Sends the system's back action to `onSystemBack`, and returns the function that really leaves. */
 export function useWizardExit(onSystemBack: () => void) {
   const navigation = useNavigation<RootScreenProps<'NewWeld'>['navigation']>();
-  const [destination, setDestination] = useState<'previous' | 'live' | null>(null);
+  const [destination, setDestination] = useState<'previous' | 'live' | null>(
+    null,
+  );
 
   usePreventRemove(destination === null, ({data: {action}}) => {
     if (action.type === 'GO_BACK' || action.type === 'POP') {
@@ -23,8 +25,16 @@ export function useWizardExit(onSystemBack: () => void) {
     }
     const {routes} = navigation.getState();
     const opener = routes[routes.length - 2];
-    if (destination === 'live' && opener?.name === 'Project' && opener.params && 'projectId' in opener.params) {
-      navigation.popTo('Project', {projectId: opener.params.projectId, screen: 'Live'});
+    if (
+      destination === 'live' &&
+      opener?.name === 'Project' &&
+      opener.params &&
+      'projectId' in opener.params
+    ) {
+      navigation.popTo('Project', {
+        projectId: opener.params.projectId,
+        screen: 'Live',
+      });
     } else {
       navigation.goBack();
     }

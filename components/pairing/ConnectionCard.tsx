@@ -15,7 +15,10 @@ import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
 
-const APPEARANCES: Record<UnitConnection['phase'], {tone: Tone; icon: LucideIcon}> = {
+const APPEARANCES: Record<
+  UnitConnection['phase'],
+  {tone: Tone; icon: LucideIcon}
+> = {
   disconnected: {tone: 'neutral', icon: Bluetooth},
   connecting: {tone: 'accent', icon: BluetoothSearching},
   reconnecting: {tone: 'warning', icon: BluetoothSearching},
@@ -30,7 +33,8 @@ export function ConnectionCard() {
   const {phase} = connection;
   const {tone, icon} = APPEARANCES[phase];
   const name = [unit?.name, unit?.serial].filter(Boolean).join(' · ');
-  const unitText = phase === 'disconnected' ? t('pairing.lastUsed', {name}) : name;
+  const unitText =
+    phase === 'disconnected' ? t('pairing.lastUsed', {name}) : name;
 
   return (
     <Card tone={tone} aria-live="polite" style={styles.card}>
@@ -52,14 +56,20 @@ export function ConnectionCard() {
         (phase === 'disconnected' || phase === 'error' ? (
           <Button
             variant="onCard"
-            label={phase === 'error' ? t('common.tryAgain') : t('pairing.connect')}
+            label={
+              phase === 'error' ? t('common.tryAgain') : t('pairing.connect')
+            }
             onPress={() => driver.connect(unit)}
             style={styles.action}
           />
         ) : (
           <Button
             variant="onCard"
-            label={phase === 'connected' ? t('pairing.disconnect') : t('common.cancel')}
+            label={
+              phase === 'connected'
+                ? t('pairing.disconnect')
+                : t('common.cancel')
+            }
             onPress={() => driver.disconnect()}
             style={styles.action}
           />
@@ -69,7 +79,20 @@ export function ConnectionCard() {
 }
 
 const styles = StyleSheet.create({
-  card: {alignItems: 'center', gap: 4, margin: PAGE_MARGIN, marginBottom: 8, padding: 24},
-  circle: {width: 72, height: 72, alignItems: 'center', justifyContent: 'center', marginBottom: 8, borderRadius: 36},
+  card: {
+    alignItems: 'center',
+    gap: 4,
+    margin: PAGE_MARGIN,
+    marginBottom: 8,
+    padding: 24,
+  },
+  circle: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 8,
+    borderRadius: 36,
+  },
   action: {alignSelf: 'stretch', marginTop: 12},
 });

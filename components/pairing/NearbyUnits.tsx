@@ -21,12 +21,19 @@ import {useNearbyUnits} from './useNearbyUnits';
 export function NearbyUnits() {
   const {t} = useTranslation();
   const {units, hasFailed, restartScan} = useNearbyUnits();
-  const currentId = useStore(useServices().unit.store, state => state.unit?.peripheralId);
+  const currentId = useStore(
+    useServices().unit.store,
+    state => state.unit?.peripheralId,
+  );
   const otherUnits = units.filter(unit => unit.peripheralId !== currentId);
 
   return (
     <>
-      <SectionLabel isInList title={t('pairing.nearby')} accessory={!hasFailed && <SearchIndicator />} />
+      <SectionLabel
+        isInList
+        title={t('pairing.nearby')}
+        accessory={!hasFailed && <SearchIndicator />}
+      />
       {otherUnits.map(unit => (
         <UnitRow key={unit.peripheralId} unit={unit} />
       ))}
@@ -81,7 +88,8 @@ function UnitRow({unit}: {unit: NearbyUnit}) {
           aria-label={t('pairing.connectTo', {name})}
           onPress={() => driver.connect(unit)}
         />
-      }>
+      }
+    >
       <View style={styles.line}>
         {unit.rssi !== null && <SignalBars rssi={unit.rssi} />}
         <Text variant="detail" color="secondary" style={styles.serial}>

@@ -21,15 +21,24 @@ export function PairingScreen() {
   const navigation = useNavigation();
   const driver = useServices().unit;
   const isConnected = useIsUnitConnected();
-  const isOpenedFromWizard = navigation.getState()?.routes.some(route => route.name === 'NewWeld');
+  const isOpenedFromWizard = navigation
+    .getState()
+    ?.routes.some(route => route.name === 'NewWeld');
   useEffect(() => driver.acquire(), [driver]);
 
   return (
     <Screen
       header={<Header title={t('pairing.title')} />}
       footer={
-        isConnected && isOpenedFromWizard && <Button label={t('pairing.backToWeld')} onPress={() => navigation.goBack()} />
-      }>
+        isConnected &&
+        isOpenedFromWizard && (
+          <Button
+            label={t('pairing.backToWeld')}
+            onPress={() => navigation.goBack()}
+          />
+        )
+      }
+    >
       <PairingContent />
     </Screen>
   );
@@ -40,7 +49,10 @@ function PairingContent() {
   const {device, unit} = useServices();
   const permission = usePermission('bluetooth');
   const radioState = useStore(unit.store, state => state.bluetooth);
-  const state = permission === 'denied' && radioState !== 'unsupported' ? 'denied' : radioState;
+  const state =
+    permission === 'denied' && radioState !== 'unsupported'
+      ? 'denied'
+      : radioState;
 
   if (permission === 'pending' || state === null) {
     return <SkeletonRows rowCount={3} />;
@@ -51,8 +63,14 @@ function PairingContent() {
         icon={BluetoothOff}
         tone="warning"
         title={t(`pairing.bluetooth.${state}Title`)}
-        message={t(`pairing.bluetooth.${state}Message`)}>
-        {state === 'denied' && <Button label={t('common.openSettings')} onPress={() => device.permissions.openSettings()} />}
+        message={t(`pairing.bluetooth.${state}Message`)}
+      >
+        {state === 'denied' && (
+          <Button
+            label={t('common.openSettings')}
+            onPress={() => device.permissions.openSettings()}
+          />
+        )}
       </EmptyState>
     );
   }

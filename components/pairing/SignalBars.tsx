@@ -10,9 +10,21 @@ export function SignalBars({rssi}: {rssi: number}) {
   const styles = useStyles();
   const level = THRESHOLDS_DBM.filter(threshold => rssi >= threshold).length;
   return (
-    <View accessible role="img" aria-label={t('pairing.signal', {level})} style={styles.bars}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('pairing.signal', {level})}
+      style={styles.bars}
+    >
       {THRESHOLDS_DBM.map((threshold, index) => (
-        <View key={threshold} style={[styles.bar, index < level && styles.filled, {height: 4 * (index + 1)}]} />
+        <View
+          key={threshold}
+          style={[
+            styles.bar,
+            index < level && styles.filled,
+            {height: 4 * (index + 1)},
+          ]}
+        />
       ))}
     </View>
   );

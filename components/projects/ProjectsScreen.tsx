@@ -8,6 +8,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import type {Project} from '../../models/api';
 import {getProjectsQuery} from '../../services/queries/projects';
 import {FLOATING_SHADOW, PAGE_MARGIN} from '../../stylesheets/tokens';
+import {DraftRow} from '../new-weld/DraftRow';
 import {useCurrentUser, useServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
 import {ListTotals} from '../ui/ListTotals';
@@ -22,6 +23,7 @@ type Props = {status: Project['status']};
 export function ProjectsScreen({status}: Props) {
   return (
     <Screen>
+      {status === 'active' && <DraftRow />}
       <ProjectList status={status} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import {useStore} from 'zustand';
 
 import type {QueueEntry} from '../../models/syncQueue';
 import {PAGE_MARGIN} from '../../stylesheets/tokens';
+import {DraftRow} from '../new-weld/DraftRow';
 import {useIsOnline, useUserServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
 import {EmptyState} from '../ui/EmptyState';
@@ -59,6 +60,7 @@ export function SyncQueueScreen() {
       }
     >
       <OfflineNotice />
+      <DraftRow />
       {hasUnsentWelds ? (
         <SectionList
           sections={sections}

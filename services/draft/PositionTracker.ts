@@ -57,9 +57,11 @@ export class PositionTracker {
     const subscriptions = [
       drafts.store.subscribe(() => this.handleDraftChange()),
       // The user may have changed the permission or the location switch.
-      device.appLifecycle.watchForeground(
-        isForeground => isForeground && void this.restartWatch(false),
-      ),
+      device.appLifecycle.watchForeground(isForeground => {
+        if (isForeground) {
+          void this.restartWatch(false);
+        }
+      }),
     ];
     void this.restartWatch(true);
     this.handleDraftChange();

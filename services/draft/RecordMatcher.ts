@@ -44,7 +44,7 @@ export class RecordMatcher {
         (state, previous) =>
           state.draft !== previous.draft && this.handleDraftChange(),
       ),
-      unit.store.subscribe(() => void this.reconcile()),
+      unit.store.subscribe(() => this.reconcile()),
     ];
     this.handleDraftChange();
     return () => {

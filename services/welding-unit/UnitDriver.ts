@@ -41,7 +41,12 @@ export function getConnectedUnit({
 
 type DriverDevice = Pick<
   Device,
-  'appLifecycle' | 'bluetooth' | 'clock' | 'crashReporter' | 'permissions' | 'storage'
+  | 'appLifecycle'
+  | 'bluetooth'
+  | 'clock'
+  | 'crashReporter'
+  | 'permissions'
+  | 'storage'
 >;
 
 /** Keeps the connection to one welding unit, and restores it when it drops. */
