@@ -2,10 +2,10 @@ import i18next from 'i18next';
 import {useState} from 'react';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {NotifierRoot} from 'react-native-notifier';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {ServicesProvider} from './components/ServicesContext';
+import {BannerHost} from './components/ui/BannerHost';
 import {AppNavigation} from './navigation/AppNavigation';
 import type {CreateApi} from './services/api/Api';
 import {createServices} from './services/createServices';
@@ -26,7 +26,7 @@ export function App({device, createApi}: Props) {
         <ServicesProvider services={services}>
           <AppNavigation />
         </ServicesProvider>
-        <NotifierRoot />
+        <BannerHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -4,13 +4,13 @@ import {act, render} from '@testing-library/react-native';
 import i18next from 'i18next';
 import type {ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {NotifierRoot} from 'react-native-notifier';
 
 import {
   ServicesProvider,
   UserServicesProvider,
   useUserServices,
 } from '../components/ServicesContext';
+import {BannerHost} from '../components/ui/BannerHost';
 import {createServices} from '../services/createServices';
 import type {UserServices} from '../services/createUserServices';
 import {initTranslation} from '../translation';
@@ -62,7 +62,7 @@ export async function renderScreen(
             </Stack.Navigator>
           </NavigationContainer>
         </UserServicesProvider>
-        <NotifierRoot />
+        <BannerHost />
       </ServicesProvider>
     </GestureHandlerRootView>,
   );
