@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {ExportScreen} from '../components/export/ExportScreen';
 import {MapSpotScreen} from '../components/map/MapSpotScreen';
 import {NewWeldScreen} from '../components/new-weld/NewWeldScreen';
 import {PairingScreen} from '../components/pairing/PairingScreen';
@@ -33,6 +34,7 @@ export function RootNavigator() {
 
       <Stack.Group screenOptions={TASK_OPTIONS}>
         <Stack.Screen name="NewWeld" component={NewWeldScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -19,6 +19,7 @@ export type RootStackParams = {
   SyncQueue: undefined;
   NewWeld: {projectId: string};
   Pairing: undefined;
+  Export: {projectId: string};
   ProjectInfo: {projectId: string};
   MapSpot: {projectId: string; weldIds: string[]};
   Project: {projectId: string; screen?: keyof ProjectTabParams};

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -44,6 +45,12 @@ export function ProjectHeader() {
         right={
           <>
             <NewWeldButton />
+            <IconButton
+              variant="bar"
+              icon={Share}
+              label={t('protocols.title')}
+              onPress={() => navigation.navigate('Export', params)}
+            />
             <IconButton
               variant="bar"
               icon={EllipsisVertical}

@@ -4,6 +4,7 @@ import {createAuthorizer} from '../../services/api/authorizer';
 import {type Clock, systemClock} from '../../services/device/clock';
 import type {FileRef} from '../../services/device/files';
 import {createMemoryAuthApi, refreshSession} from './endpoints/auth';
+import {createMemoryExportsApi} from './endpoints/exports';
 import {createMemoryProjectsApi} from './endpoints/projects';
 import {createMemoryUsersApi} from './endpoints/users';
 import {createMemoryWeldsApi} from './endpoints/welds';
@@ -92,6 +93,7 @@ export function createMemoryBackend({
     };
     return {
       auth: createMemoryAuthApi(server),
+      exports: createMemoryExportsApi(server),
       projects: createMemoryProjectsApi(server),
       users: createMemoryUsersApi(server),
       welds: createMemoryWeldsApi(

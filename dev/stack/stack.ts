@@ -93,6 +93,7 @@ export function createStack(config: StackConfig, secretKey: string) {
   function startProcesses(previewCommand: string) {
     const commands = {
       api: `${PYTHON} -m trenchlog serve --port ${ports.api}`,
+      worker: `${PYTHON} -m celery --quiet --app trenchlog.worker worker --beat --concurrency 2`,
       mail: `${PYTHON} dev/stack/mail_sink.py`,
       preview: previewCommand,
     };

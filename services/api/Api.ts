@@ -2,6 +2,7 @@ import type {Device} from '../device/Device';
 import type {ServerClock} from '../serverClock';
 import type {CredentialStore} from './authorizer';
 import type {AuthApi} from './endpoints/auth';
+import type {ExportsApi} from './endpoints/exports';
 import type {ProjectsApi} from './endpoints/projects';
 import type {UsersApi} from './endpoints/users';
 import type {WeldsApi} from './endpoints/welds';
@@ -9,6 +10,7 @@ import type {WeldsApi} from './endpoints/welds';
 /** The server, as the app sees it. Every method rejects with an `ApiError`. */
 export type Api = {
   auth: AuthApi;
+  exports: ExportsApi;
   projects: ProjectsApi;
   users: UsersApi;
   welds: WeldsApi;

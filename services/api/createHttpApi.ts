@@ -1,5 +1,6 @@
 import type {CreateApi} from './Api';
 import {createAuthApi} from './endpoints/auth';
+import {createExportsApi} from './endpoints/exports';
 import {createProjectsApi} from './endpoints/projects';
 import {createUsersApi} from './endpoints/users';
 import {createWeldsApi} from './endpoints/welds';
@@ -17,6 +18,7 @@ export function createHttpApi(
     );
     return {
       auth: createAuthApi(http),
+      exports: createExportsApi(http),
       projects: createProjectsApi(http),
       users: createUsersApi(http),
       welds: createWeldsApi(http),

@@ -12,6 +12,9 @@ export const queryKeys = {
   /** The prefix of every paged component list; append the filter. */
   componentLists: (projectId: string) =>
     ['project', projectId, 'components'] as const,
+  /** The prefix of every export count; append the filter. */
+  exportCounts: (projectId: string) =>
+    ['project', projectId, 'exportCount'] as const,
   pins: (projectId: string) => ['project', projectId, 'pins'] as const,
   summary: (projectId: string) => ['project', projectId, 'summary'] as const,
   statistics: (projectId: string) =>

@@ -29,6 +29,11 @@ export const errors = {
   role_not_allowed: 'Ihre Rolle in diesem Projekt erlaubt das nicht.',
   project_completed:
     'Dieses Projekt ist abgeschlossen. Die Projektleitung kann es wieder öffnen.',
+  date_range_reversed: 'Das Enddatum liegt vor dem Startdatum.',
+  invalid_delimiter:
+    'Verwenden Sie genau ein Zeichen wie # : / oder ~ als Trenner. Anführungszeichen, Buchstaben und Ziffern können keine Spalten trennen.',
+  export_too_large:
+    'Das sind zu viele Schweißungen für eine Datei. Grenzen Sie den Zeitraum ein.',
   weld_already_invalid:
     'Jemand anderes hat diese Schweißung bereits als ungültig markiert.',
 };

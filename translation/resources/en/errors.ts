@@ -24,5 +24,9 @@ export const errors = {
     'You are not a member of this project. Ask its manager for an invite.',
   role_not_allowed: 'Your role in this project does not allow this.',
   project_completed: 'This project is completed. A manager can reopen it.',
+  date_range_reversed: 'The end date is before the start date.',
+  invalid_delimiter:
+    'Use one character such as # : / or ~ here. Quotes, letters and digits cannot separate columns.',
+  export_too_large: 'These are too many welds for one file. Narrow the dates.',
   weld_already_invalid: 'Someone else has already marked this weld invalid.',
 };

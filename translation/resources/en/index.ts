@@ -1,6 +1,7 @@
 export {auth} from './auth';
 export {common} from './common';
 export {errors} from './errors';
+export {protocols} from './protocols';
 export {projects} from './projects';
 export {welds} from './welds';
 export {sync} from './sync';

@@ -1,0 +1,62 @@
+export const protocols = {
+  title: 'Export',
+  format: 'Format',
+  formats: {
+    pdf: 'Weld protocol',
+    xls: 'Excel workbook',
+    csv: 'Comma-separated',
+    dsv: 'Your own separator',
+  },
+  includePhotos: 'Include photos',
+  includePhotosHint: 'Adds all unit data, position and photos of each weld.',
+  separator: 'Separator',
+  separators: {
+    semicolon: 'Semicolon ;',
+    bar: 'Bar |',
+    tab: 'Tab',
+    other: 'Other',
+  },
+  customSeparator: 'Your separator',
+  customSeparatorHint: 'One character such as # : / or ~',
+  dates: 'Dates',
+  datePresets: {
+    all: 'All',
+    today: 'Today',
+    week: 'This week',
+    custom: 'Choose',
+  },
+  from: 'From',
+  to: 'To',
+  result: 'Result',
+  results: {all: 'All', ok: 'OK', failed: 'Failed'},
+  start: 'Export',
+  startWithCount_one: 'Export {{count, number}} weld',
+  startWithCount_other: 'Export {{count, number}} welds',
+  unsentTitle_one: '{{count, number}} weld is not fully sent',
+  unsentTitle_other: '{{count, number}} welds are not fully sent',
+  unsentMessage:
+    'Welds and photos that are only on this phone will be missing from the file.',
+  openQueue: 'Show what is waiting',
+  offlineMessage: 'Connect to the internet to create the file.',
+  emptyTitle: 'No welds to export',
+  emptyMessage: 'Choose other dates or another result.',
+  emptyProjectMessage: 'You can export as soon as the first weld is sent.',
+  tooLargeTitle: 'Too many welds for one file',
+  tooLargeMessage:
+    'A file holds up to {{max, number}} welds. Narrow the dates.',
+  tooLargeWithPhotosMessage:
+    'A PDF with photos holds up to {{max, number}} welds. Narrow the dates or leave out the photos.',
+  stages: {
+    creating: 'Creating the file',
+    downloading: 'Downloading',
+  },
+  failedTitle: 'The export did not finish',
+  failures: {
+    job: 'The server could not create the file. Please try again.',
+    download:
+      'The file could not be downloaded. Check your connection and the free storage on this phone.',
+  },
+  shareFailed: 'The file could not be shared. Please try again.',
+  readyTitle: 'Your file is ready',
+  shareAgain: 'Share again',
+};
