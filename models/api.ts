@@ -10,6 +10,7 @@ export type ExportCount = Schemas['ExportCount'];
 export type ExportFormat = Schemas['ExportFormat'];
 export type ExportInput = Schemas['ExportInput'];
 export type ExportJob = Schemas['ExportJob'];
+export type LiveEvent = Schemas['LiveEvent'];
 export type Member = Schemas['Member'];
 export type Photo = Schemas['Photo'];
 export type Pins = Schemas['Pins'];

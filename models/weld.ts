@@ -2,7 +2,10 @@ import type {Weld} from './api';
 import type {Position} from './geo';
 
 export type Outcome = Weld['result'] | 'invalid';
-export type CountedOutcome = Exclude<Outcome, 'aborted'>;
+
+export const COUNTED_OUTCOMES = ['ok', 'failed', 'invalid'] as const;
+export type CountedOutcome = (typeof COUNTED_OUTCOMES)[number];
+export type OutcomeCounts = Record<`${CountedOutcome}Count`, number>;
 
 type Verdict = Pick<Weld, 'result'> & Partial<Pick<Weld, 'status'>>;
 
@@ -53,4 +56,19 @@ export function isOlderCopy(weld: Weld, other: Weld): boolean {
     weld.receivedPhotoCount < other.receivedPhotoCount ||
     (weld.status === 'valid' && other.status === 'invalid')
   );
+}
+
+export function sumCounts(counts: OutcomeCounts): number {
+  return counts.okCount + counts.failedCount + counts.invalidCount;
+}
+
+/** The ok share of the valid welds, rounded down so that a failure never shows as 100%. */
+export function getOkRate({
+  okCount,
+  failedCount,
+}: OutcomeCounts): number | null {
+  const validCount = okCount + failedCount;
+  return validCount === 0
+    ? null
+    : Math.floor((okCount * 1000) / validCount) / 1000;
 }

@@ -1,5 +1,11 @@
 import type {ComponentType, Page, Weld} from './api';
-import {type CountedOutcome, getCountedOutcome, isOlderCopy} from './weld';
+import {toCalendarDate} from './calendar';
+import {
+  type CountedOutcome,
+  getCountedOutcome,
+  isOlderCopy,
+  type OutcomeCounts,
+} from './weld';
 
 /** Selects and orders the welds of a list. The empty filter is the live feed. */
 export type WeldFilter = {
@@ -103,4 +109,37 @@ export function mergeUnsentWelds(
     merged.push(serverWeld);
   }
   return [...merged, ...additions];
+}
+
+/** A `yyyy-MM-dd` day stands for the heading above that day's welds. */
+export type WeldListItem = Weld | string;
+
+// Intl is too slow to date thousands of welds again on each live event.
+const weldDates = new WeakMap<Weld, string>();
+
+export function insertDayHeadings(
+  welds: Weld[],
+  timeZone: string,
+): WeldListItem[] {
+  const items: WeldListItem[] = [];
+  let previousDate: string | undefined;
+  for (const weld of welds) {
+    const date =
+      weldDates.get(weld) ?? toCalendarDate(weld.startedAt, timeZone);
+    weldDates.set(weld, date);
+    if (date !== previousDate) {
+      items.push(date);
+      previousDate = date;
+    }
+    items.push(weld);
+  }
+  return items;
+}
+
+export function countOutcomes(welds: Weld[]): OutcomeCounts {
+  const counts = {okCount: 0, failedCount: 0, invalidCount: 0};
+  for (const weld of welds) {
+    counts[`${getCountedOutcome(weld)}Count`]++;
+  }
+  return counts;
 }

@@ -1,10 +1,15 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import Activity from 'lucide-react-native/icons/activity';
+import Boxes from 'lucide-react-native/icons/boxes';
 import MapIcon from 'lucide-react-native/icons/map';
 import {useTranslation} from 'react-i18next';
 
 import {MapScreen} from '../components/map/MapScreen';
+import {ComponentsScreen} from '../components/project-components/ComponentsScreen';
 import {ProjectHeader} from '../components/projects/ProjectHeader';
 import {ProjectProvider} from '../components/projects/ProjectProvider';
+import {LiveScreen} from '../components/welds/LiveScreen';
+import {LiveUpdates} from '../components/welds/LiveUpdates';
 import type {ProjectTabParams, RootScreenProps} from './routes';
 import {createTabOptions, renderTabBar} from './TabBar';
 
@@ -15,7 +20,18 @@ export function ProjectTabs({route}: RootScreenProps<'Project'>) {
   return (
     <ProjectProvider projectId={route.params.projectId}>
       <ProjectHeader />
+      <LiveUpdates />
       <Tabs.Navigator tabBar={renderTabBar} backBehavior="none">
+        <Tabs.Screen
+          name="Live"
+          component={LiveScreen}
+          options={createTabOptions(t('projects.tabs.live'), Activity)}
+        />
+        <Tabs.Screen
+          name="Components"
+          component={ComponentsScreen}
+          options={createTabOptions(t('projects.tabs.components'), Boxes)}
+        />
         <Tabs.Screen
           name="Map"
           component={MapScreen}

@@ -4,10 +4,14 @@ import {ExportScreen} from '../components/export/ExportScreen';
 import {MapSpotScreen} from '../components/map/MapSpotScreen';
 import {NewWeldScreen} from '../components/new-weld/NewWeldScreen';
 import {PairingScreen} from '../components/pairing/PairingScreen';
+import {ComponentDetailScreen} from '../components/project-components/ComponentDetailScreen';
 import {ProjectFormScreen} from '../components/projects/ProjectFormScreen';
 import {ProjectInfoScreen} from '../components/projects/ProjectInfoScreen';
+import {StatisticsScreen} from '../components/statistics/StatisticsScreen';
 import {SyncQueueScreen} from '../components/sync/SyncQueueScreen';
 import {useSyncBanners} from '../components/sync/useSyncBanners';
+import {WeldDetailScreen} from '../components/welds/detail/WeldDetailScreen';
+import {WeldListScreen} from '../components/welds/WeldListScreen';
 import {ProjectsTabs} from './ProjectsTabs';
 import {ProjectTabs} from './ProjectTabs';
 import type {RootStackParams} from './routes';
@@ -30,6 +34,10 @@ export function RootNavigator() {
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       <Stack.Screen name="Pairing" component={PairingScreen} />
       <Stack.Screen name="ProjectInfo" component={ProjectInfoScreen} />
+      <Stack.Screen name="WeldDetail" component={WeldDetailScreen} />
+      <Stack.Screen name="WeldList" component={WeldListScreen} />
+      <Stack.Screen name="ComponentDetail" component={ComponentDetailScreen} />
+      <Stack.Screen name="Statistics" component={StatisticsScreen} />
       <Stack.Screen name="MapSpot" component={MapSpotScreen} />
 
       <Stack.Group screenOptions={TASK_OPTIONS}>

@@ -1,6 +1,8 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {WeldFilter} from '../models/weldList';
+
 export type ProjectsTabParams = {
   Active: undefined;
   Completed: undefined;
@@ -21,6 +23,11 @@ export type RootStackParams = {
   Pairing: undefined;
   Export: {projectId: string};
   ProjectInfo: {projectId: string};
+  /** `filter` names the list to swipe through. */
+  WeldDetail: {projectId: string; weldId: string; filter?: WeldFilter};
+  WeldList: {projectId: string; filter: WeldFilter; title: string};
+  ComponentDetail: {projectId: string; componentId: string};
+  Statistics: {projectId: string};
   MapSpot: {projectId: string; weldIds: string[]};
   Project: {projectId: string; screen?: keyof ProjectTabParams};
 };

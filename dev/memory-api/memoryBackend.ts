@@ -5,6 +5,7 @@ import {type Clock, systemClock} from '../../services/device/clock';
 import type {FileRef} from '../../services/device/files';
 import {createMemoryAuthApi, refreshSession} from './endpoints/auth';
 import {createMemoryExportsApi} from './endpoints/exports';
+import {createMemoryLiveApi} from './endpoints/live';
 import {createMemoryProjectsApi} from './endpoints/projects';
 import {createMemoryUsersApi} from './endpoints/users';
 import {createMemoryWeldsApi} from './endpoints/welds';
@@ -94,6 +95,7 @@ export function createMemoryBackend({
     return {
       auth: createMemoryAuthApi(server),
       exports: createMemoryExportsApi(server),
+      live: createMemoryLiveApi(server),
       projects: createMemoryProjectsApi(server),
       users: createMemoryUsersApi(server),
       welds: createMemoryWeldsApi(

@@ -3,6 +3,7 @@ import type {ServerClock} from '../serverClock';
 import type {CredentialStore} from './authorizer';
 import type {AuthApi} from './endpoints/auth';
 import type {ExportsApi} from './endpoints/exports';
+import type {LiveApi} from './endpoints/live';
 import type {ProjectsApi} from './endpoints/projects';
 import type {UsersApi} from './endpoints/users';
 import type {WeldsApi} from './endpoints/welds';
@@ -11,6 +12,7 @@ import type {WeldsApi} from './endpoints/welds';
 export type Api = {
   auth: AuthApi;
   exports: ExportsApi;
+  live: LiveApi;
   projects: ProjectsApi;
   users: UsersApi;
   welds: WeldsApi;

@@ -1,6 +1,7 @@
 import type {CreateApi} from './Api';
 import {createAuthApi} from './endpoints/auth';
 import {createExportsApi} from './endpoints/exports';
+import {createLiveApi} from './endpoints/live';
 import {createProjectsApi} from './endpoints/projects';
 import {createUsersApi} from './endpoints/users';
 import {createWeldsApi} from './endpoints/welds';
@@ -19,6 +20,7 @@ export function createHttpApi(
     return {
       auth: createAuthApi(http),
       exports: createExportsApi(http),
+      live: createLiveApi(http),
       projects: createProjectsApi(http),
       users: createUsersApi(http),
       welds: createWeldsApi(http),

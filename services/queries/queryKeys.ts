@@ -7,9 +7,10 @@ export const queryKeys = {
   members: (projectId: string) => ['project', projectId, 'members'] as const,
   /** The prefix of every paged weld list; append the filter. */
   weldLists: (projectId: string) => ['project', projectId, 'welds'] as const,
+  weldDetails: (projectId: string) => ['project', projectId, 'weld'] as const,
   weld: (projectId: string, weldId: string) =>
     ['project', projectId, 'weld', weldId] as const,
-  /** The prefix of every paged component list; append the filter. */
+  /** All components, and the prefix of each search among them. */
   componentLists: (projectId: string) =>
     ['project', projectId, 'components'] as const,
   /** The prefix of every export count; append the filter. */

@@ -36,7 +36,7 @@ export function refreshQueries(queryClient: QueryClient, queryKey: QueryKey) {
 }
 
 /** Changes the data of each query under `queryKey`, but not how stale it is. */
-export function patchQueries<Data>(
+function patchQueries<Data>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   getPatchedData: (data: Data, queryKey: QueryKey) => Data,
@@ -115,4 +115,13 @@ export function applyWeldUpdate(
   // Only the detail route returns the photos and the history.
   refreshQueries(queryClient, detailKey);
   updateOverviews(queryClient, update);
+}
+
+/** Keeps the first page of each list, because a refetch reloads every cached page. */
+export function trimWeldLists(queryClient: QueryClient, projectId: string) {
+  patchQueries<WeldPages>(queryClient, queryKeys.weldLists(projectId), data =>
+    data.pages.length > 1
+      ? {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)}
+      : data,
+  );
 }

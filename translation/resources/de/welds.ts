@@ -1,5 +1,4 @@
 export const welds = {
-  liveTab: 'Live',
   types: {
     coupler: 'Muffe',
     tee: 'T-Stück',
@@ -31,10 +30,13 @@ export const welds = {
   photosReceived_one: '{{received}} von {{count}} Foto erhalten',
   photosReceived_other: '{{received}} von {{count}} Fotos erhalten',
   lastUpdate: 'Stand: {{time}}',
-  reconnecting: 'Keine Verbindung zum Server. Neuer Versuch läuft.',
+  serverUnreachable: 'Der Server antwortet nicht. Stand: {{time}}',
+  todaySummary:
+    'Heute: {{ok, number}} OK, {{failed, number}} fehlerhaft. Statistik öffnen',
   emptyTitle: 'Noch keine Schweißungen',
   emptyWelderMessage:
-    'Erfassen Sie die erste Schweißung mit dem gelben Plus. Ihr Team sieht sie sofort hier.',
+    'Jede erfasste Schweißung erscheint hier, und Ihr Team sieht sie sofort.',
+  recordFirst: 'Erste Schweißung erfassen',
   emptyViewerMessage:
     'Schweißungen erscheinen hier, sobald die Kolonne sie erfasst.',
   emptyCompletedMessage:

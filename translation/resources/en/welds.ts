@@ -1,5 +1,4 @@
 export const welds = {
-  liveTab: 'Live',
   types: {
     coupler: 'Coupler',
     tee: 'Tee',
@@ -31,10 +30,13 @@ export const welds = {
   photosReceived_one: '{{received}} of {{count}} photo received',
   photosReceived_other: '{{received}} of {{count}} photos received',
   lastUpdate: 'Last updated {{time}}',
-  reconnecting: 'No connection to the server. Trying again.',
+  serverUnreachable: 'The server does not answer. Last updated {{time}}',
+  todaySummary:
+    'Today: {{ok, number}} OK, {{failed, number}} failed. Open statistics',
   emptyTitle: 'No welds yet',
   emptyWelderMessage:
-    'Record the first weld with the yellow plus button. Your team sees it here at once.',
+    'Each weld that you record appears here, and your team sees it at once.',
+  recordFirst: 'Record the first weld',
   emptyViewerMessage: 'Welds appear here as soon as the crew records them.',
   emptyCompletedMessage: 'This project was completed without any welds.',
   noMatchTitle: 'No such welds',

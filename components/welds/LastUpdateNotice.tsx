@@ -1,0 +1,59 @@
+import {useQuery} from '@tanstack/react-query';
+import History from 'lucide-react-native/icons/history';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {toCalendarDate} from '../../models/calendar';
+import {getSummaryQuery} from '../../services/queries/welds';
+import {createStyles} from '../../stylesheets/theme';
+import {PAGE_MARGIN} from '../../stylesheets/tokens';
+import {useFormat} from '../../translation/useFormat';
+import {useCurrentProject} from '../projects/ProjectProvider';
+import {useIsOnline, useServices} from '../ServicesContext';
+import {IconLine} from '../ui/ListRow';
+import {useToday} from './useToday';
+
+type Props = {
+  /** For data that live events do not keep current in the background. */
+  updatedAtMs?: number;
+};
+
+/** Says how old the project's data is while the server cannot be reached. */
+export function LastUpdateNotice({updatedAtMs}: Props) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {api} = useServices();
+  const {id, timeZone} = useCurrentProject();
+  const {formatDateTime, formatTime} = useFormat(timeZone);
+  const today = useToday(timeZone);
+  const isOnline = useIsOnline();
+  const summary = useQuery(getSummaryQuery(api, id));
+  const dataUpdatedAt = updatedAtMs ?? summary.dataUpdatedAt;
+  if (dataUpdatedAt === 0 || (isOnline && !summary.isError)) {
+    return null;
+  }
+
+  const time =
+    toCalendarDate(dataUpdatedAt, timeZone) === today
+      ? formatTime(dataUpdatedAt)
+      : formatDateTime(dataUpdatedAt);
+  return (
+    <View aria-live="polite" style={styles.strip}>
+      <IconLine
+        icon={History}
+        text={t(isOnline ? 'welds.serverUnreachable' : 'welds.lastUpdate', {
+          time,
+        })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  strip: {
+    alignItems: 'center',
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 6,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,44 @@
+import type {Component} from './api';
+import type {CountedOutcome} from './weld';
+import {matchesCode} from './weldList';
+
+const splitWords = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .split(/\s+/)
+    .filter(Boolean);
+
+/**
+ * Matches a part of the barcode, or else each word of `search` in the
+ * manufacturer and in `name`, which is in the user's language: "muffe 110".
+ */
+export function matchesComponent(
+  component: Component,
+  name: string,
+  search: string,
+): boolean {
+  const words = splitWords(`${name} ${component.manufacturerCode ?? ''}`);
+  return (
+    matchesCode(component.barcode, search) ||
+    splitWords(search).every(part => words.some(word => word.includes(part)))
+  );
+}
+
+/** True for any such weld, so that a later good weld never hides a failed one. */
+export function hasOutcome(
+  component: Component,
+  outcome: CountedOutcome | 'all',
+): boolean {
+  return outcome === 'all' || component[`${outcome}Count`] > 0;
+}
+
+/** Components with a failure come first, and then by type and diameter. */
+export function compareComponents(first: Component, second: Component): number {
+  return (
+    Math.sign(second.failedCount) - Math.sign(first.failedCount) ||
+    first.componentType.localeCompare(second.componentType) ||
+    (second.diameterMm ?? 0) - (first.diameterMm ?? 0)
+  );
+}

@@ -1,0 +1,20 @@
+export const statistics = {
+  title: 'Statistics',
+  welds: 'Welds',
+  okRate: 'OK rate',
+  failed: 'Failed or aborted',
+  weldsPerDay: 'Welds per day',
+  dayCounts: '{{date}}: {{ok, number}} OK, {{failed, number}} failed',
+  earlier: 'Earlier days',
+  later: 'Later days',
+  groupBy: 'Group by',
+  groupings: {
+    welder: 'Welder',
+    type: 'Type',
+    diameter: 'Diameter',
+    unit: 'Unit',
+    result: 'Result',
+  },
+  emptyTitle: 'Nothing to count yet',
+  emptyMessage: 'The figures appear once the first weld has been sent.',
+};
