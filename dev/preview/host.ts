@@ -8,5 +8,4 @@ export function renderHost() {
   document.body.innerHTML = markup;
   const {pathname, search} = window.location;
   document.querySelector('iframe')?.setAttribute('src', pathname + search);
-  window.history.replaceState(null, '', '/');
 }

@@ -52,6 +52,9 @@ export async function startPhone() {
     (error: Error) => error,
   );
 
+  // Only now, because Vite reloads the page when it discovers a new dependency.
+  window.parent.history.replaceState(null, '', '/');
+
   createRoot(getElement(document, '#root')).render(
     <App device={device} createApi={backend.createApi} />,
   );
