@@ -121,6 +121,24 @@ export function countSentPhotos(entry: QueueEntry): number {
   return entry.photos.filter(photo => photo.upload.state === 'synced').length;
 }
 
+/** Stores the answer to the record. Its photo count overrules the phone's. */
+export function applyServerWeld(
+  entry: QueueEntry,
+  serverWeld: Weld,
+): QueueEntry {
+  const {receivedPhotoCount} = serverWeld;
+  const hasAllPhotos = receivedPhotoCount >= entry.photos.length;
+  // For example after the server was restored from a backup.
+  const hasLostPhotos = receivedPhotoCount < countSentPhotos(entry);
+  const updated = mapUploads(entry, upload => {
+    if (hasAllPhotos) {
+      return {state: 'synced'};
+    }
+    return hasLostPhotos && upload.state === 'synced' ? PENDING_UPLOAD : upload;
+  });
+  return {...updated, serverWeld};
+}
+
 /** The weld as lists show it. Its `componentId` is empty until the server assigns one. */
 export function toWeld(
   entry: QueueEntry,

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 
 import {parseEmail} from '../../models/email';
 import {useErrorText} from '../../translation/useErrorText';
-import {useServices} from '../ServicesContext';
+import {useServices, useSession} from '../ServicesContext';
 import {Button} from '../ui/Button';
 import {EmailField} from '../ui/EmailField';
 import {Text} from '../ui/Text';
@@ -16,6 +16,8 @@ export function EmailForm({initialEmail, onCodeSent}: Props) {
   const {t} = useTranslation();
   const getErrorText = useErrorText();
   const {session} = useServices();
+  const state = useSession();
+  const isExpired = state.status === 'signedOut' && state.isExpired;
   const [text, setText] = useState(initialEmail);
   const [error, setError] = useState<string>();
   const request = useMutation({
@@ -38,7 +40,9 @@ export function EmailForm({initialEmail, onCodeSent}: Props) {
         <Text role="heading" variant="title">
           {t('auth.title')}
         </Text>
-        <Text color="secondary">{t('auth.intro')}</Text>
+        <Text color="secondary">
+          {t(isExpired ? 'sync.sessionExpired' : 'auth.intro')}
+        </Text>
       </View>
       <EmailField
         autoComplete="email"

@@ -1,10 +1,9 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 
 import type {DraftPhoto} from '../../models/draft';
 import {getQueuedPhotoFile} from '../../services/sync/photoFiles';
-import {useServices} from '../ServicesContext';
+import {useFileUri} from '../useFileUri';
 
 /** Fills its parent. */
 export function DraftPhotoImage({
@@ -15,14 +14,10 @@ export function DraftPhotoImage({
   index: number;
 }) {
   const {t} = useTranslation();
-  const {files} = useServices().device;
-  const [uri, setUri] = useState<string | null>(null);
-  useEffect(() => {
-    void files.getUri(getQueuedPhotoFile(photo)).then(setUri);
-  }, [files, photo]);
+  const uri = useFileUri(getQueuedPhotoFile(photo));
 
   return (
-    uri !== null && (
+    typeof uri === 'string' && (
       <Image
         accessible
         role="img"

@@ -33,7 +33,7 @@ function QueueItemRow({item}: {item: QueueItem}) {
     <ListRow
       leading={
         photo ? (
-          <QueuedPhotoTile fileName={photo.fileName} />
+          <QueuedPhotoTile photo={photo} />
         ) : (
           <WeldTile weld={entry.input} />
         )

@@ -1,21 +1,14 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import {useEffect, useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
 
-import {useServices} from '../ServicesContext';
+import type {CapturedPhoto} from '../../models/syncQueue';
+import {getQueuedPhotoFile} from '../../services/sync/photoFiles';
 import {Icon} from '../ui/Icon';
 import {Tile} from '../ui/Tile';
+import {useFileUri} from '../useFileUri';
 
-export function QueuedPhotoTile({fileName}: {fileName: string}) {
-  const {files} = useServices().device;
-  const [uri, setUri] = useState<string | null>();
-
-  useEffect(() => {
-    files
-      .getUri({directory: 'documents', name: fileName})
-      .then(setUri, () => setUri(null));
-  }, [files, fileName]);
-
+export function QueuedPhotoTile({photo}: {photo: CapturedPhoto}) {
+  const uri = useFileUri(getQueuedPhotoFile(photo));
   return (
     <Tile>
       {uri ? (
@@ -23,7 +16,6 @@ export function QueuedPhotoTile({fileName}: {fileName: string}) {
           aria-hidden
           source={{uri}}
           resizeMethod="resize"
-          onError={() => setUri(null)}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

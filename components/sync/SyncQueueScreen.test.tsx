@@ -47,7 +47,7 @@ test('confirms an upload with a banner and the empty state', async () => {
   await renderWithWeld(await createTestEnvironment());
 
   expect(await screen.findByText('1 weld synced')).toBeOnTheScreen();
-  expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing to send')).toBeOnTheScreen();
 });
 
 test('lists the record and its photo while offline', async () => {
@@ -118,7 +118,7 @@ test('deletes a rejected weld after confirmation', async () => {
   await pressButton('Delete');
   await pressButton('Delete for good');
 
-  expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing to send')).toBeOnTheScreen();
 });
 
 test('reports an unreadable entry instead of an empty queue', async () => {
@@ -128,5 +128,5 @@ test('reports an unreadable entry instead of an empty queue', async () => {
   await renderScreen(<SyncQueueScreen />, {environment});
 
   expect(screen.getByText('A saved weld cannot be read')).toBeOnTheScreen();
-  expect(screen.queryByText('Everything is sent')).toBeNull();
+  expect(screen.queryByText('Nothing to send')).toBeNull();
 });

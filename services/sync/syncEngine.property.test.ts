@@ -113,7 +113,10 @@ async function createSimulation() {
       await phone.switchUser('user-b');
       await phone.switchUser(USER_ID);
     },
-    retryAll: () => void phone.sync.retryAll(),
+    retryAll() {
+      // Not awaited, because the process may be killed meanwhile.
+      void phone.sync.retryAll();
+    },
   };
 
   return {

@@ -310,6 +310,22 @@ describe('after a rejection', () => {
     expect(phone.server.readWeld(weld.id).receivedPhotoCount).toBe(1);
   });
 
+  test('sends a confirmed photo again on Retry when the server has lost it', async () => {
+    const weld = await captureWeld(phone.device.files, {photoCount: 2});
+    phone.server.setFaults(({id}) =>
+      id === weld.photos[1].id ? COMPLETED : undefined,
+    );
+    await phone.sync.enqueueWeld(weld);
+    await flushPromises();
+    phone.server.clearFaults();
+    phone.server.photos.clear();
+
+    phone.sync.retry(weld.id);
+    await flushPromises();
+
+    expect(phone.server.readWeld(weld.id).receivedPhotoCount).toBe(2);
+  });
+
   test('shares the record and the photos as files', async () => {
     phone.server.setFaults(() => COMPLETED);
     const weld = await phone.saveWeld();

@@ -3,6 +3,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Weld, WeldDetail} from '../../models/api';
 import {getRetryDelayMs} from '../../models/retrySchedule';
 import {
+  applyServerWeld,
   countSentPhotos,
   findNextItem,
   getItems,
@@ -99,14 +100,19 @@ export function createUploader(
     activity.setState({photoProgress});
   }
 
+  // A fault in the caches must not hold up an upload.
+  function announceWeld(weld: Weld | WeldDetail) {
+    try {
+      onWeldConfirmed(weld);
+    } catch {
+      device.crashReporter.reportFailure('sync', 'cache_update');
+    }
+  }
+
   async function sendRecord({id, input}: QueueEntry) {
     const serverWeld = await api.putWeld(id, input);
-    onWeldConfirmed(serverWeld);
-    const hasAllPhotos = serverWeld.receivedPhotoCount >= input.photoCount;
-    updateEntry(id, entry => ({
-      ...(hasAllPhotos ? mapUploads(entry, () => ({state: 'synced'})) : entry),
-      serverWeld,
-    }));
+    announceWeld(serverWeld);
+    updateEntry(id, entry => applyServerWeld(entry, serverWeld));
   }
 
   async function sendPhoto(weldId: string, photo: QueuedPhoto) {
@@ -188,12 +194,8 @@ export function createUploader(
           receivedPhotoCount: countSentPhotos(entry),
         },
     );
-    try {
-      if (weld) {
-        onWeldConfirmed(weld);
-      }
-    } catch {
-      device.crashReporter.reportFailure('sync', 'cache_update');
+    if (weld) {
+      announceWeld(weld);
     }
     await queue.removeSyncedEntry(entry);
     outcome.syncedWeldCount++;

@@ -70,10 +70,13 @@ export function createWeldsApi(http: HttpClient): WeldsApi {
       });
       assertAcknowledged(photo, id);
     },
-    getWeld: weldId =>
-      http.send(client =>
+    async getWeld(weldId) {
+      const weld = await http.send(client =>
         client.GET('/welds/{weldId}', {params: {path: {weldId}}}),
-      ),
+      );
+      assertAcknowledged(weld, weldId);
+      return weld;
+    },
     addNote: (weldId, text) =>
       http.send(client =>
         client.POST('/welds/{weldId}/notes', {

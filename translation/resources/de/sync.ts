@@ -6,7 +6,9 @@ export const sync = {
   offline: 'Offline. Sie sehen, was auf diesem Telefon gespeichert ist.',
   offlineWithUnsent:
     'Offline. Ihre Schweißungen werden gesendet, sobald Sie Empfang haben.',
-  emptyTitle: 'Alles ist gesendet',
+  sessionExpired:
+    'Ihre Anmeldung ist abgelaufen. Melden Sie sich mit derselben E-Mail-Adresse an, dann werden offene Schweißungen gesendet.',
+  emptyTitle: 'Nichts zu senden',
   emptyMessage:
     'Schweißungen und Fotos, die Sie ohne Empfang speichern, warten hier, bis sie im Büro ankommen.',
   sendingCount: '{{position, number}} von {{total, number}} wird gesendet',

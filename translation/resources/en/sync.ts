@@ -5,7 +5,9 @@ export const sync = {
   sending: 'Sending',
   offline: 'Offline. You see what is saved on this phone.',
   offlineWithUnsent: 'Offline. Your welds are sent when you have signal again.',
-  emptyTitle: 'Everything is sent',
+  sessionExpired:
+    'Your sign-in has ended. Sign in again with the same email, and any unsent welds are sent.',
+  emptyTitle: 'Nothing to send',
   emptyMessage:
     'Welds and photos that you save without signal wait here until they reach the office.',
   sendingCount: 'Sending {{position, number}} of {{total, number}}',

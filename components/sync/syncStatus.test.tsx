@@ -1,0 +1,45 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {captureWeld, PROJECT_ID} from '../../test/factories';
+import {renderApp} from '../../test/renderApp';
+import {renderScreen} from '../../test/renderScreen';
+import {createTestEnvironment} from '../../test/testEnvironment';
+import {SyncBadge} from './SyncBadge';
+
+test('counts the unsent record and photos for their project only', async () => {
+  const {device, setOnline, userServices} = await renderScreen(
+    <>
+      <SyncBadge projectId={PROJECT_ID} />
+      <SyncBadge projectId="other" />
+    </>,
+  );
+  const weld = await captureWeld(device.files, {photoCount: 2});
+  act(() => setOnline(false));
+
+  await act(() => userServices.sync.enqueueWeld(weld));
+
+  expect(screen.getByText('3 to send')).toBeOnTheScreen();
+  expect(screen.getByText('Synced')).toBeOnTheScreen();
+});
+
+test('shows the cached projects and the offline notice after an offline start', async () => {
+  const environment = await renderApp();
+  await screen.findByText('Bypass Road North');
+  await act(() => environment.clock.advanceTime(1000));
+  screen.unmount();
+  environment.setOnline(false);
+
+  await renderApp(environment);
+
+  expect(await screen.findByText('Bypass Road North')).toBeOnTheScreen();
+  expect(screen.getByText(/^Offline\./)).toBeOnTheScreen();
+});
+
+test('explains the sign-in after the server has ended the session', async () => {
+  const environment = await createTestEnvironment();
+  environment.backend.state.sessions = [];
+
+  await renderApp(environment);
+
+  expect(await screen.findByText(/Your sign-in has ended/)).toBeOnTheScreen();
+});
