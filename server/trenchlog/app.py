@@ -14,6 +14,7 @@ from trenchlog import health, storage
 from trenchlog.auth.router import router as auth_router
 from trenchlog.components.router import router as components_router
 from trenchlog.config import get_settings
+from trenchlog.deletion.router import router as deletion_router
 from trenchlog.errors import ErrorResponse, register_error_handlers
 from trenchlog.exports.router import router as exports_router
 from trenchlog.live.hub import LiveHub
@@ -23,6 +24,7 @@ from trenchlog.middleware import AccessLogMiddleware, BodyLimitErrorMiddleware
 from trenchlog.photos.router import router as photos_router
 from trenchlog.projects.router import router as projects_router
 from trenchlog.statistics.router import router as statistics_router
+from trenchlog.team.router import router as team_router
 from trenchlog.users.router import router as users_router
 from trenchlog.welds.router import router as welds_router
 
@@ -38,6 +40,8 @@ ROUTERS = [
     live_router,
     auth_router,
     users_router,
+    team_router,
+    deletion_router,
     health.router,
 ]
 

@@ -10,7 +10,7 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 
-from trenchlog.auth.tokens import TokenAudience, decode_token
+from trenchlog.auth.tokens import TokenAudience, TokenClaims, decode_token
 from trenchlog.database import RestrictedSession, open_privileged_session, open_user_session
 from trenchlog.errors import ApiError, ErrorCode
 
@@ -39,13 +39,21 @@ async def close_session(session: Session) -> None:
         session.close()
 
 
-async def provide_user_session(
+async def get_access_claims(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-    _: DatabasePermit,
-) -> AsyncIterator[RestrictedSession]:
+) -> TokenClaims:
+    """Verify the token only. A user session opened with the claims also detects revocation."""
     if credentials is None:
         raise ApiError(ErrorCode.INVALID_TOKEN)
-    claims = decode_token(credentials.credentials, TokenAudience.ACCESS)
+    return decode_token(credentials.credentials, TokenAudience.ACCESS)
+
+
+AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
+
+
+async def provide_user_session(
+    claims: AccessClaims, _: DatabasePermit
+) -> AsyncIterator[RestrictedSession]:
     session = open_user_session(claims.user_id, claims.auth_session_id)
     try:
         yield session

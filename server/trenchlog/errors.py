@@ -33,6 +33,13 @@ class ErrorCode(StrEnum):
     ROLE_NOT_ALLOWED = "role_not_allowed"
     PROJECT_COMPLETED = "project_completed"
     PROJECT_CONFLICT = "project_conflict"
+    LAST_MANAGER = "last_manager"
+    ALREADY_A_MEMBER = "already_a_member"
+    INVITE_WRONG_ACCOUNT = "invite_wrong_account"
+    INVITE_ALREADY_ACCEPTED = "invite_already_accepted"
+    INVITE_REVOKED = "invite_revoked"
+    INVITE_EXPIRED = "invite_expired"
+    INVALID_SUCCESSOR = "invalid_successor"
     WELD_CONFLICT = "weld_conflict"
     DUPLICATE_UNIT_RECORD = "duplicate_unit_record"
     WELD_ALREADY_INVALID = "weld_already_invalid"
@@ -64,6 +71,13 @@ STATUS_AND_MESSAGE: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.ROLE_NOT_ALLOWED: (403, "The user's role does not permit this operation."),
     ErrorCode.PROJECT_COMPLETED: (409, "The project is completed and read-only."),
     ErrorCode.PROJECT_CONFLICT: (409, "The project id is already in use."),
+    ErrorCode.LAST_MANAGER: (409, "The project would have no manager left."),
+    ErrorCode.ALREADY_A_MEMBER: (409, "The email belongs to a member of the project."),
+    ErrorCode.INVITE_WRONG_ACCOUNT: (403, "The invite is addressed to another email."),
+    ErrorCode.INVITE_ALREADY_ACCEPTED: (409, "The invite is already accepted."),
+    ErrorCode.INVITE_REVOKED: (409, "The invite is revoked."),
+    ErrorCode.INVITE_EXPIRED: (409, "The invite is expired."),
+    ErrorCode.INVALID_SUCCESSOR: (409, "The successor is not a candidate for the project."),
     ErrorCode.WELD_CONFLICT: (409, "The weld id exists with other values or another author."),
     ErrorCode.DUPLICATE_UNIT_RECORD: (409, "The unit record is stored under another weld id."),
     ErrorCode.WELD_ALREADY_INVALID: (409, "The weld is already invalid for another reason."),

@@ -7,9 +7,10 @@ import trenchlog.models  # noqa: F401 - foreign keys resolve only once every tab
 from trenchlog.config import get_settings
 from trenchlog.redis_client import REDIS_TIMEOUT_S
 
-TASK_MODULES = ["trenchlog.exports.tasks"]
+TASK_MODULES = ["trenchlog.deletion.tasks", "trenchlog.exports.tasks"]
 
 BEAT_SCHEDULE = {
+    "erase-users": {"task": "deletion.erase_due_users", "schedule": crontab(minute="*/10")},
     "fail-stale-exports": {"task": "exports.fail_stale_jobs", "schedule": crontab()},
     "purge-exports": {"task": "exports.purge_expired_jobs", "schedule": crontab(minute="*/10")},
 }

@@ -2,6 +2,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from trenchlog.database import RestrictedSession
+from trenchlog.team.received_invites import has_pending_invite
 from trenchlog.users import schemas
 from trenchlog.users.models import User
 
@@ -9,7 +10,7 @@ from trenchlog.users.models import User
 def get_or_create_user(session: Session, email: str) -> User:
     user = session.scalar(select(User).where(User.email == email))
     if user is None:
-        user = User(email=email)
+        user = User(email=email, can_create_projects=not has_pending_invite(session, email))
         session.add(user)
         session.flush()
     return user
