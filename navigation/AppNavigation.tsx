@@ -9,6 +9,7 @@ import {LaunchScreen} from '../components/auth/LaunchScreen';
 import {ProfileSetupScreen} from '../components/auth/ProfileSetupScreen';
 import {SignInScreen} from '../components/auth/SignInScreen';
 import {ErrorBoundary} from '../components/ErrorBoundary';
+import {KeepAccountScreen} from '../components/profile/KeepAccountScreen';
 import {
   useCurrentUser,
   UserServicesProvider,
@@ -17,6 +18,7 @@ import {
 } from '../components/ServicesContext';
 import {useTheme} from '../stylesheets/theme';
 import {darkColors, lightColors} from '../stylesheets/tokens';
+import {useDeepLinks, type DeepLinks} from './deepLinks';
 import {RootNavigator} from './RootNavigator';
 
 const lightTheme: Theme = {
@@ -31,26 +33,35 @@ const darkTheme: Theme = {
 /** Shows sign-in, the first profile or the app, depending on the session. */
 export function AppNavigation() {
   const {status} = useSession();
+  const deepLinks = useDeepLinks();
   if (status === 'signedOut') {
     return <SignInScreen />;
   }
   return (
     <UserServicesProvider fallback={<LaunchScreen />}>
-      <UserNavigation />
+      <UserNavigation deepLinks={deepLinks} />
     </UserServicesProvider>
   );
 }
 
-function UserNavigation() {
+function UserNavigation({deepLinks}: {deepLinks: DeepLinks}) {
   const {isDark} = useTheme();
-  const {displayName} = useCurrentUser();
+  const {deletionRequestedAt, displayName} = useCurrentUser();
   const {crashReporter} = useServices().device;
+  if (deletionRequestedAt !== null) {
+    return <KeepAccountScreen requestedAt={deletionRequestedAt} />;
+  }
   if (displayName === null) {
     return <ProfileSetupScreen />;
   }
   return (
     <ErrorBoundary crashReporter={crashReporter}>
-      <NavigationContainer theme={isDark ? darkTheme : lightTheme}>
+      <NavigationContainer
+        theme={isDark ? darkTheme : lightTheme}
+        linking={deepLinks.linking}
+        fallback={<LaunchScreen />}
+        onStateChange={deepLinks.forgetHandledUrl}
+      >
         <RootNavigator />
       </NavigationContainer>
     </ErrorBoundary>

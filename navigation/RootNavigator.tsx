@@ -4,12 +4,16 @@ import {ExportScreen} from '../components/export/ExportScreen';
 import {MapSpotScreen} from '../components/map/MapSpotScreen';
 import {NewWeldScreen} from '../components/new-weld/NewWeldScreen';
 import {PairingScreen} from '../components/pairing/PairingScreen';
+import {DeleteAccountScreen} from '../components/profile/DeleteAccountScreen';
+import {ProfileScreen} from '../components/profile/ProfileScreen';
 import {ComponentDetailScreen} from '../components/project-components/ComponentDetailScreen';
 import {ProjectFormScreen} from '../components/projects/ProjectFormScreen';
 import {ProjectInfoScreen} from '../components/projects/ProjectInfoScreen';
 import {StatisticsScreen} from '../components/statistics/StatisticsScreen';
 import {SyncQueueScreen} from '../components/sync/SyncQueueScreen';
 import {useSyncBanners} from '../components/sync/useSyncBanners';
+import {AcceptInviteScreen} from '../components/team/AcceptInviteScreen';
+import {InviteMemberScreen} from '../components/team/InviteMemberScreen';
 import {WeldDetailScreen} from '../components/welds/detail/WeldDetailScreen';
 import {WeldListScreen} from '../components/welds/WeldListScreen';
 import {ProjectsTabs} from './ProjectsTabs';
@@ -32,6 +36,8 @@ export function RootNavigator() {
       <Stack.Screen name="Projects" component={ProjectsTabs} />
       <Stack.Screen name="Project" component={ProjectTabs} />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Pairing" component={PairingScreen} />
       <Stack.Screen name="ProjectInfo" component={ProjectInfoScreen} />
       <Stack.Screen name="WeldDetail" component={WeldDetailScreen} />
@@ -44,6 +50,8 @@ export function RootNavigator() {
         <Stack.Screen name="NewWeld" component={NewWeldScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+        <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
+        <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

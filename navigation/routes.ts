@@ -18,6 +18,10 @@ export type ProjectTabParams = {
 export type RootStackParams = {
   Projects: NavigatorScreenParams<ProjectsTabParams> | undefined;
   ProjectForm: {projectId: string} | undefined;
+  Profile: undefined;
+  DeleteAccount: undefined;
+  InviteMember: {projectId: string};
+  AcceptInvite: {token: string};
   SyncQueue: undefined;
   NewWeld: {projectId: string};
   Pairing: undefined;

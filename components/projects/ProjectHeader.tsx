@@ -1,4 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,6 +11,9 @@ import {useTranslation} from 'react-i18next';
 import {canManageProject} from '../../models/permissions';
 import {NewWeldButton} from '../new-weld/NewWeldButton';
 import {OfflineNotice} from '../sync/OfflineNotice';
+import {CompleteDialog} from '../team/CompleteDialog';
+import {CompletedNotice} from '../team/CompletedNotice';
+import {ReopenDialog} from '../team/ReopenDialog';
 import {Header} from '../ui/Header';
 import {IconButton} from '../ui/IconButton';
 import {Menu, type MenuItem} from '../ui/Menu';
@@ -18,7 +23,10 @@ export function ProjectHeader() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const project = useCurrentProject();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [overlay, setOverlay] = useState<'menu' | 'complete' | 'reopen' | null>(
+    null,
+  );
+  const closeOverlay = () => setOverlay(null);
   const params = {projectId: project.id};
 
   const menuItems: MenuItem[] = [
@@ -29,10 +37,23 @@ export function ProjectHeader() {
     },
   ];
   if (canManageProject(project)) {
+    menuItems.push(
+      {
+        icon: Pencil,
+        label: t('projects.edit'),
+        onPress: () => navigation.navigate('ProjectForm', params),
+      },
+      {
+        icon: Archive,
+        label: t('completion.complete'),
+        onPress: () => setOverlay('complete'),
+      },
+    );
+  } else if (project.role === 'manager') {
     menuItems.push({
-      icon: Pencil,
-      label: t('projects.edit'),
-      onPress: () => navigation.navigate('ProjectForm', params),
+      icon: ArchiveRestore,
+      label: t('completion.reopenProject'),
+      onPress: () => setOverlay('reopen'),
     });
   }
 
@@ -55,18 +76,17 @@ export function ProjectHeader() {
               variant="bar"
               icon={EllipsisVertical}
               label={t('projects.moreActions')}
-              onPress={() => setIsMenuOpen(true)}
+              onPress={() => setOverlay('menu')}
             />
           </>
         }
       />
       <OfflineNotice />
-      {isMenuOpen && (
-        <Menu
-          title={project.name}
-          items={menuItems}
-          onClose={() => setIsMenuOpen(false)}
-        />
+      <CompletedNotice onReopen={() => setOverlay('reopen')} />
+      {overlay === 'complete' && <CompleteDialog onClose={closeOverlay} />}
+      {overlay === 'reopen' && <ReopenDialog onClose={closeOverlay} />}
+      {overlay === 'menu' && (
+        <Menu title={project.name} items={menuItems} onClose={closeOverlay} />
       )}
     </>
   );

@@ -1,15 +1,13 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
+import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 
 import type {Project} from '../../models/api';
-import {getProjectsQuery} from '../../services/queries/projects';
 import {FLOATING_SHADOW, PAGE_MARGIN} from '../../stylesheets/tokens';
 import {DraftRow} from '../new-weld/DraftRow';
-import {useCurrentUser, useServices} from '../ServicesContext';
+import {useCurrentUser} from '../ServicesContext';
+import {ReceivedInviteCard} from '../team/ReceivedInviteCard';
 import {Button} from '../ui/Button';
 import {ListTotals} from '../ui/ListTotals';
 import {PullToRefresh} from '../ui/PullToRefresh';
@@ -17,6 +15,7 @@ import {QueryState} from '../ui/QueryState';
 import {Screen} from '../ui/Screen';
 import {ProjectRow} from './ProjectRow';
 import {ProjectsEmptyState} from './ProjectsEmptyState';
+import {useProjectList} from './useProjectList';
 
 type Props = {status: Project['status']};
 
@@ -32,15 +31,9 @@ export function ProjectsScreen({status}: Props) {
 function ProjectList({status}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {api} = useServices();
   const {canCreateProjects} = useCurrentUser();
-  const query = useQuery(getProjectsQuery(api));
-  const {refetch} = query;
-  useFocusEffect(
-    useCallback(() => {
-      void refetch({cancelRefetch: false});
-    }, [refetch]),
-  );
+  const {query, receivedInvites, refetch} = useProjectList();
+  const invites = status === 'active' ? receivedInvites : [];
 
   if (!query.data) {
     return <QueryState query={query} />;
@@ -48,13 +41,13 @@ function ProjectList({status}: Props) {
   const projects = query.data
     .filter(project => project.status === status)
     .sort(compareByLastActivity);
-  if (projects.length === 0) {
+  if (projects.length === 0 && invites.length === 0) {
     return (
       <ProjectsEmptyState
         status={status}
         hasOtherProjects={query.data.length > 0}
         isRefreshing={query.isFetching}
-        onRefresh={() => refetch()}
+        onRefresh={refetch}
       />
     );
   }
@@ -70,6 +63,13 @@ function ProjectList({status}: Props) {
         renderItem={({item}) => <ProjectRow project={item} />}
         refreshControl={<PullToRefresh onRefresh={refetch} />}
         contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <>
+            {invites.map(invite => (
+              <ReceivedInviteCard key={invite.id} invite={invite} />
+            ))}
+          </>
+        }
         ListFooterComponent={
           <ListTotals
             parts={[

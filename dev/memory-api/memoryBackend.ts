@@ -4,9 +4,11 @@ import {createAuthorizer} from '../../services/api/authorizer';
 import {type Clock, systemClock} from '../../services/device/clock';
 import type {FileRef} from '../../services/device/files';
 import {createMemoryAuthApi, refreshSession} from './endpoints/auth';
+import {createMemoryDeletionApi} from './endpoints/deletion';
 import {createMemoryExportsApi} from './endpoints/exports';
 import {createMemoryLiveApi} from './endpoints/live';
 import {createMemoryProjectsApi} from './endpoints/projects';
+import {createMemoryTeamApi} from './endpoints/team';
 import {createMemoryUsersApi} from './endpoints/users';
 import {createMemoryWeldsApi} from './endpoints/welds';
 import type {MemoryServer, ProjectEvent} from './memoryServer';
@@ -94,9 +96,11 @@ export function createMemoryBackend({
     };
     return {
       auth: createMemoryAuthApi(server),
+      deletion: createMemoryDeletionApi(server),
       exports: createMemoryExportsApi(server),
       live: createMemoryLiveApi(server),
       projects: createMemoryProjectsApi(server),
+      team: createMemoryTeamApi(server),
       users: createMemoryUsersApi(server),
       welds: createMemoryWeldsApi(
         server,

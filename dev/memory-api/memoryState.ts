@@ -1,6 +1,7 @@
 import type {
   Photo,
   Project,
+  ReceivedInvite,
   Role,
   User,
   Weld,
@@ -16,6 +17,11 @@ export type Membership = {
   addedAt: string;
 };
 
+export type StoredInvite = Omit<
+  ReceivedInvite,
+  'projectName' | 'projectStatus' | 'siteAddress'
+> & {token: string};
+
 /** `text` is a sign-in code or an invite link. */
 export type Mail = {kind: 'code' | 'invite'; email: string; text: string};
 
@@ -24,6 +30,7 @@ export type MemoryState = {
   users: User[];
   projects: StoredProject[];
   memberships: Membership[];
+  invites: StoredInvite[];
   welds: Weld[];
   photos: Photo[];
   history: (WeldHistoryEntry & {weldId: string})[];
@@ -41,6 +48,7 @@ export function createMemoryState(
     users: [],
     projects: [],
     memberships: [],
+    invites: [],
     welds: [],
     photos: [],
     history: [],

@@ -1,10 +1,18 @@
 /** Everything of a project starts with `projectScope`, so it is purged together. */
 export const queryKeys = {
   projects: ['projects'] as const,
+  receivedInvites: ['receivedInvites'] as const,
+  linkedInvite: (token: string) => ['linkedInvite', token] as const,
+  deletionCheck: ['deletionCheck'] as const,
   projectScopes: ['project'] as const,
   projectScope: (projectId: string) => ['project', projectId] as const,
   project: (projectId: string) => ['project', projectId, 'detail'] as const,
   members: (projectId: string) => ['project', projectId, 'members'] as const,
+  /** Below `members`, so that a change of the team refetches both. */
+  invites: (projectId: string) =>
+    ['project', projectId, 'members', 'invites'] as const,
+  completionCheck: (projectId: string) =>
+    ['project', projectId, 'completionCheck'] as const,
   /** The prefix of every paged weld list; append the filter. */
   weldLists: (projectId: string) => ['project', projectId, 'welds'] as const,
   weldDetails: (projectId: string) => ['project', projectId, 'weld'] as const,

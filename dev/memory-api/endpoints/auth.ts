@@ -37,7 +37,9 @@ export function createMemoryAuthApi({
       email,
       displayName: null,
       company: null,
-      canCreateProjects: true,
+      canCreateProjects: !state.invites.some(
+        invite => invite.email === email && invite.status === 'pending',
+      ),
       deletionRequestedAt: null,
       createdAt: getTimestamp(),
     };

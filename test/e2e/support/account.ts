@@ -1,4 +1,3 @@
-import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 
 import createClient, {type Client} from 'openapi-fetch';
@@ -7,6 +6,8 @@ import {SAMPLE_FITTINGS} from '../../../dev/samples/fittings';
 import {renderPhotoJpeg} from '../../../dev/samples/photoJpeg';
 import {e2eConfig} from '../../../dev/stack/stackConfig';
 import type {
+  Invite,
+  InviteRole,
   ProfileInput,
   Project,
   ProjectCreate,
@@ -84,22 +85,35 @@ export class Account {
     return getData(this.client.POST('/projects', {body}));
   }
 
+  sendInvite(
+    project: Project,
+    email: string,
+    role: InviteRole,
+  ): Promise<Invite> {
+    return getData(
+      this.client.POST('/projects/{projectId}/invites', {
+        params: {path: {projectId: project.id}},
+        body: {email, role},
+      }),
+    );
+  }
+
   /** Signs up a new user and makes them a member of `project`. */
   async addMember(
     project: Project,
-    role: 'welder' | 'viewer',
+    role: InviteRole,
     displayName = 'Jonas Weber',
   ): Promise<Account> {
     const member = await Account.create({
       displayName,
       canCreateProjects: false,
     });
-    execFileSync('psql', [
-      e2eConfig.databaseUrl,
-      '--command',
-      `INSERT INTO memberships (project_id, user_id, role, added_at)
-       VALUES ('${project.id}', '${member.user.id}', '${role}', now())`,
-    ]);
+    const {id: inviteId} = await this.sendInvite(project, member.email, role);
+    await getData(
+      member.client.POST('/me/invites/{inviteId}/acceptance', {
+        params: {path: {inviteId}},
+      }),
+    );
     return member;
   }
 

@@ -34,6 +34,17 @@ export const errors = {
     'Verwenden Sie genau ein Zeichen wie # : / oder ~ als Trenner. Anführungszeichen, Buchstaben und Ziffern können keine Spalten trennen.',
   export_too_large:
     'Das sind zu viele Schweißungen für eine Datei. Grenzen Sie den Zeitraum ein.',
+  last_manager:
+    'Ein Projekt braucht eine Projektleitung. Ernennen Sie zuerst ein anderes Mitglied, das sein Konto nicht löschen lässt.',
+  already_a_member: 'Diese Person ist bereits Mitglied des Projekts.',
+  invite_wrong_account: 'Diese Einladung gilt für eine andere E-Mail-Adresse.',
+  invite_already_accepted: 'Diese Einladung wurde bereits angenommen.',
+  invite_revoked:
+    'Diese Einladung wurde zurückgezogen. Bitten Sie die Projektleitung um eine neue.',
+  invite_expired:
+    'Diese Einladung ist abgelaufen. Bitten Sie die Projektleitung, sie erneut zu senden.',
+  invalid_successor:
+    'Ein Team hat sich inzwischen geändert. Prüfen Sie die Nachfolge und versuchen Sie es erneut.',
   weld_already_invalid:
     'Jemand anderes hat diese Schweißung bereits als ungültig markiert.',
 };

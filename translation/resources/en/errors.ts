@@ -28,5 +28,14 @@ export const errors = {
   invalid_delimiter:
     'Use one character such as # : / or ~ here. Quotes, letters and digits cannot separate columns.',
   export_too_large: 'These are too many welds for one file. Narrow the dates.',
+  last_manager:
+    'A project needs a manager. First make another member a manager who is not deleting their account.',
+  already_a_member: 'This person is already a member of the project.',
+  invite_wrong_account: 'This invite is for another email address.',
+  invite_already_accepted: 'This invite has already been accepted.',
+  invite_revoked: 'This invite was revoked. Ask the manager for a new one.',
+  invite_expired: 'This invite has expired. Ask the manager to send it again.',
+  invalid_successor:
+    'A team has changed in the meantime. Check your successors and try again.',
   weld_already_invalid: 'Someone else has already marked this weld invalid.',
 };

@@ -1,0 +1,38 @@
+export const deletion = {
+  request: 'Request data deletion',
+  requestHint: 'Erases your account and profile',
+  title: 'Data deletion',
+  removedTitle: 'What is removed',
+  removedMessage:
+    'Your name, company, email address and invites, and your access to every project.',
+  keptTitle: 'What stays',
+  keptMessage:
+    'Your welds and their photos are part of the construction record. They stay, with “Former member” as their author.',
+  graceTitle: 'You have {{days}} days to change your mind',
+  graceMessage:
+    'You are signed out on all devices now. To cancel, sign in again and choose “Keep my account”.',
+  chooseSuccessor: 'You are its only manager. Who takes over?',
+  noCandidates: 'You are its only manager, and no member can take over.',
+  successorOf: 'Successor for {{project}}',
+  withSuccessor: '{{name}} becomes a manager as soon as you confirm.',
+  withoutSuccessor:
+    'Without another manager, the project is marked completed when your data is erased, and nobody can reopen it. Its members can still read and export it.',
+  unsentMessage: 'Send or discard your unsent welds and photos first.',
+  openQueue: 'Open sync queue',
+  discardUnsent: 'Discard unsent items',
+  discardTitle: 'Discard all unsent items?',
+  discardMessage:
+    'These welds and photos exist only on this phone. They will be missing from the construction record for good.',
+  submit: 'Request deletion',
+  confirmTitle: 'Delete your data?',
+  confirmMessage:
+    'You are signed out now, and your profile is erased after {{days}} days. Your welds stay as “Former member”.',
+  confirm: 'Delete my data',
+  requestedTitle: 'Deletion requested',
+  requestedMessage:
+    'Your profile will be erased on {{date}}. Sign in before then to keep your account.',
+  pendingTitle: 'Your account is due for deletion',
+  pendingMessage:
+    'As you requested, the profile of {{email}} will be erased on {{date}}. Keep your account to go on using Trenchlog.',
+  keep: 'Keep my account',
+};
