@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import CTE, ColumnElement, func, or_, select, true
+from sqlalchemy import CTE, ColumnElement, false, func, or_, select, true
 
 from trenchlog.components import schemas
 from trenchlog.components.models import Component
@@ -16,33 +16,27 @@ from trenchlog.welds.models import OutcomeFilter, Weld
 BARCODE_KEY: TypeAdapter[str] = TypeAdapter(Annotated[str, WithoutNul])
 
 
-def build_search_condition(project_id: UUID, query: schemas.ComponentQuery) -> ColumnElement[bool]:
-    alternatives: list[ColumnElement[bool]] = []
-    if query.search:
-        batch_component_ids = select(Weld.component_id).where(
-            Weld.project_id == project_id, match_code(Weld.traceability_code, query.search)
-        )
-        alternatives.append(match_code(Component.barcode, query.search))
-        alternatives.append(Component.id.in_(batch_component_ids.distinct()))
-    if query.component_type:
-        alternatives.append(Component.component_type.in_(query.component_type))
-    return or_(*alternatives) if alternatives else true()
-
-
 def select_matches(project_id: UUID, query: schemas.ComponentQuery) -> CTE:
-    counts = (
+    batch_condition = match_code(Weld.traceability_code, query.search) if query.search else false()
+    welds = (
         select(
             Weld.component_id,
+            func.bool_or(batch_condition).label("has_matching_batch"),
             *(count_outcome(outcome).label(f"{outcome}_count") for outcome in OutcomeFilter),
         )
         .where(Weld.project_id == project_id)
         .group_by(Weld.component_id)
         .subquery()
     )
+    alternatives: list[ColumnElement[bool]] = []
+    if query.search:
+        alternatives += [match_code(Component.barcode, query.search), welds.c.has_matching_batch]
+    if query.component_type:
+        alternatives.append(Component.component_type.in_(query.component_type))
     return (
-        select(Component.__table__, counts)
-        .join_from(Component, counts, counts.c.component_id == Component.id)
-        .where(Component.project_id == project_id, build_search_condition(project_id, query))
+        select(Component.__table__, welds)
+        .join_from(Component, welds, welds.c.component_id == Component.id)
+        .where(Component.project_id == project_id, or_(*alternatives) if alternatives else true())
         .cte("matches")
     )
 

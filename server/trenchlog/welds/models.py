@@ -62,7 +62,7 @@ class Weld(Base):
         ),
         UniqueConstraint("project_id", "id"),
         UniqueConstraint("project_id", "unit_serial", "unit_weld_no", "unit_started_at"),
-        Index("ix_welds_feed", "project_id", "started_at", "id"),
+        Index("ix_welds_feed", "project_id", "started_at", "id", postgresql_include=["outcome"]),
         Index("ix_welds_welder", "project_id", "welder_id", "started_at", "id"),
         Index(
             "ix_welds_component",
@@ -76,6 +76,13 @@ class Weld(Base):
             "started_at",
             "id",
             postgresql_where=text("outcome <> 'ok'"),
+        ),
+        Index(
+            "ix_welds_no_position",
+            "project_id",
+            "started_at",
+            "id",
+            postgresql_where=text("lat IS NULL"),
         ),
         build_enum_check("component_type", ComponentType),
         build_enum_check("result", WeldResult),

@@ -188,7 +188,15 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["outcome", "traceability_code"],
     )
-    op.create_index("ix_welds_feed", "welds", ["project_id", "started_at", "id"], unique=False)
+    op.create_index(
+        "ix_welds_feed", "welds", ["project_id", "started_at", "id"], postgresql_include=["outcome"]
+    )
+    op.create_index(
+        "ix_welds_no_position",
+        "welds",
+        ["project_id", "started_at", "id"],
+        postgresql_where=sa.text("lat IS NULL"),
+    )
     op.create_index(
         "ix_welds_not_ok",
         "welds",
