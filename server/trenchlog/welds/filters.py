@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, collate, func, literal_column, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal_column, or_
 
 from trenchlog.welds.models import Outcome, OutcomeFilter, Weld
 
@@ -26,7 +26,7 @@ def count_outcome(outcome_filter: OutcomeFilter) -> ColumnElement[int]:
 def match_code(column: SQLColumnExpression[str | None], search: str) -> ColumnElement[bool]:
     """Match a substring in any case, as typed or without the spaces and dashes that group it."""
     # Codes are ASCII, and folding only ASCII letters is several times faster than ILIKE.
-    folded_column = func.upper(collate(column, "C"))
+    folded_column = func.upper(column.collate("C"))
     folded_search = search.encode().upper().decode()
     variants = {folded_search, re.sub(r"[\s-]", "", folded_search) or folded_search}
     return or_(*(func.strpos(folded_column, variant) > 0 for variant in sorted(variants)))
