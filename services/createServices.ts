@@ -49,6 +49,7 @@ export function createServices({
     getLanguage: () => i18n.resolvedLanguage ?? i18n.language,
     serverClock,
   });
+  const unit = new UnitDriver(device);
   const queryClient = createQueryClient();
   const queryPersistence = createQueryPersistence(queryClient, device);
 
@@ -64,6 +65,7 @@ export function createServices({
   function start() {
     const subscriptions = [
       watchNetwork(network, device),
+      () => unit.disconnect(),
       sessionStore.store.subscribe(({user}, previous) => {
         if (previous.user && previous.user.id !== user?.id) {
           clearServerData();
@@ -82,7 +84,7 @@ export function createServices({
     queryPersistence,
     serverClock,
     session: createSession(sessionStore, api),
-    unit: new UnitDriver(device),
+    unit,
     start,
   };
 }

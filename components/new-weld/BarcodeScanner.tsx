@@ -75,7 +75,7 @@ const useStyles = createStyles(({colors}) => ({
     pointerEvents: 'none',
   },
   frame: {
-    width: '80%',
+    width: '70%',
     maxWidth: 420,
     height: 132,
     borderWidth: 3,

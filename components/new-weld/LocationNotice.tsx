@@ -2,11 +2,12 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import type {Draft} from '../../models/draft';
 import {useServices, useUserServices} from '../ServicesContext';
 import {Notice} from '../ui/Notice';
 
 /** Explains why the phone gives no precise position. Renders nothing if it does. */
-export function LocationNotice() {
+export function LocationNotice({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const {permissions} = useServices().device;
   const problem = useStore(
@@ -23,7 +24,11 @@ export function LocationNotice() {
         tone="warning"
         icon={MapPinOff}
         title={t(`wizard.position.${problem}Title`)}
-        message={t(`wizard.position.${problem}Message`)}
+        message={
+          draft.position && problem !== 'approximate'
+            ? t('wizard.position.keptMessage')
+            : t(`wizard.position.${problem}Message`)
+        }
         action={problem === 'unavailable' ? undefined : settingsAction}
       />
     )

@@ -37,6 +37,9 @@ export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
       );
   }
 
+  if (photos.length === 0 && !canTakePhoto) {
+    return null;
+  }
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (

@@ -50,7 +50,7 @@ export function PositionStep({draft, onBack}: StepProps) {
           title={t('wizard.position.title')}
           hint={t('wizard.position.hint')}
         />
-        <LocationNotice />
+        <LocationNotice draft={draft} />
         {isSearching ? (
           <SearchRing draft={draft} search={search} />
         ) : (

@@ -58,7 +58,7 @@ export function PrepareStep({draft}: StepProps) {
           ))}
         </View>
         <LowStorageNotice />
-        <LocationNotice />
+        <LocationNotice draft={draft} />
       </ScrollContent>
     </Screen>
   );

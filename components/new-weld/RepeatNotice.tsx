@@ -10,23 +10,25 @@ export function RepeatNotice({warning}: {warning: RepeatWarning}) {
   const {t} = useTranslation();
   const {formatNumber} = useFormat();
   const {okCount: count, nearestDistanceM, isProbablySameJoint} = warning;
-  const distance =
-    nearestDistanceM === null
-      ? null
-      : formatNumber(Math.floor(nearestDistanceM));
 
-  if (isProbablySameJoint) {
+  if (isProbablySameJoint && nearestDistanceM !== null) {
     return (
       <Notice
         tone="failed"
         icon={TriangleAlert}
         title={t('wizard.repeat.probableTitle')}
-        message={t('wizard.repeat.probableMessage', {count, distance})}
+        message={t('wizard.repeat.probableMessage', {
+          count,
+          distance: formatNumber(Math.floor(nearestDistanceM) + 1),
+        })}
       />
     );
   }
   const sentences = [
-    distance !== null && t('wizard.repeat.nearest', {distance}),
+    nearestDistanceM !== null &&
+      t('wizard.repeat.nearest', {
+        distance: formatNumber(Math.round(nearestDistanceM)),
+      }),
     t('wizard.repeat.message'),
   ];
   return (

@@ -12,6 +12,7 @@ import {Text} from '../ui/Text';
 
 const SIZE = 244;
 const STROKE_WIDTH = 18;
+const MAX_LARGE_VALUE_LENGTH = 5;
 const CENTER = SIZE / 2;
 const RING_RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
@@ -73,7 +74,14 @@ export function StatusRing({
         {title}
       </Text>
       {value !== undefined && (
-        <Text variant="display" allowFontScaling={false} style={styles.value}>
+        <Text
+          variant="display"
+          allowFontScaling={false}
+          style={[
+            styles.value,
+            value.length <= MAX_LARGE_VALUE_LENGTH && styles.largeValue,
+          ]}
+        >
           {value}
         </Text>
       )}
@@ -101,5 +109,6 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 32,
   },
-  value: {fontSize: 52, lineHeight: 58, fontVariant: ['tabular-nums']},
+  value: {fontVariant: ['tabular-nums']},
+  largeValue: {fontSize: 52, lineHeight: 58},
 });

@@ -8,7 +8,7 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import type {CameraProps} from '../../services/device/cameraViews';
 import {createStyles} from '../../stylesheets/theme';
-import {PAGE_MARGIN} from '../../stylesheets/tokens';
+import {PAGE_MARGIN, TOUCH_TARGET} from '../../stylesheets/tokens';
 import {useServices} from '../ServicesContext';
 import {IconButton} from '../ui/IconButton';
 import {Notice} from '../ui/Notice';
@@ -71,5 +71,11 @@ export function Viewfinder({renderCamera, style}: Props) {
 const useStyles = createStyles(({colors}) => ({
   viewfinder: {overflow: 'hidden', backgroundColor: colors.viewfinder},
   unavailable: {padding: PAGE_MARGIN, paddingBottom: 0},
-  torch: {position: 'absolute', top: 12, right: 12},
+  torch: {
+    position: 'absolute',
+    top: 8,
+    right: 6,
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: colors.secondary,
+  },
 }));

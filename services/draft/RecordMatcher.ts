@@ -14,7 +14,7 @@ import {
   type ConnectedLink,
   type UnitDriver,
 } from '../welding-unit/UnitDriver';
-import {UnitLinkError} from '../welding-unit/UnitLink';
+import {isIncompatibleError, UnitLinkError} from '../welding-unit/UnitLink';
 import type {DraftStore} from './DraftStore';
 
 const RECENT_RECORD_COUNT = 20;
@@ -30,6 +30,7 @@ type Dependencies = {
 export class RecordMatcher {
   private readonly dependencies: Dependencies;
   private releaseUnit: Unsubscribe | null = null;
+  private isStarted = false;
   private isWizardOpen = false;
   private isBusy = false;
 
@@ -46,8 +47,10 @@ export class RecordMatcher {
       ),
       unit.store.subscribe(() => this.reconcile()),
     ];
+    this.isStarted = true;
     this.handleDraftChange();
     return () => {
+      this.isStarted = false;
       subscriptions.forEach(unsubscribe => unsubscribe());
       this.setUnitNeeded(false);
     };
@@ -88,6 +91,9 @@ export class RecordMatcher {
   }
 
   private handleDraftChange(): void {
+    if (!this.isStarted) {
+      return;
+    }
     const draft = this.dependencies.drafts.getDraft();
     this.setUnitNeeded(
       this.isWizardOpen || Boolean(draft?.baseline && !draft.record),
@@ -134,7 +140,13 @@ export class RecordMatcher {
       return () => this.storeProblem(baseline, 'counterReset');
     }
     if (phase === 'reading' && baseline) {
-      return () => this.readExpectedRecord(baseline, connected);
+      return () =>
+        this.readExpectedRecord(baseline, connected).catch(error =>
+          // Reading a malformed record again would give the same bytes.
+          isIncompatibleError(error)
+            ? this.storeProblem(baseline, 'recordMissing')
+            : Promise.reject(error),
+        );
     }
     return null;
   }

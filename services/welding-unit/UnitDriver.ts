@@ -7,7 +7,7 @@ import type {Device} from '../device/Device';
 import type {Unsubscribe} from '../device/subscription';
 import {readPairedUnit, writePairedUnit} from './pairedUnitStorage';
 import {SERVICE_UUID} from './profile';
-import {UnitLink, UnitLinkError} from './UnitLink';
+import {isIncompatibleError, UnitLink} from './UnitLink';
 import type {LinkFailure} from './UnitLink';
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -141,11 +141,8 @@ export class UnitDriver {
     );
     const {bluetooth, unit, connection} = this.store.getState();
     if (connection.phase === 'connected') {
-      connection.link.readStatus().then(
-        status => this.updateStatus(status),
-        // The link reports its own loss through `onLost`.
-        () => {},
-      );
+      // The link reports both the status and its own loss to its listeners.
+      connection.link.readStatus().catch(() => {});
     } else if (
       connection.phase === 'reconnecting' &&
       bluetooth === 'on' &&
@@ -199,8 +196,7 @@ export class UnitDriver {
 
   private handleConnectionFailure(error: unknown): void {
     this.closeLink();
-    const isIncompatible =
-      error instanceof UnitLinkError && error.code === 'incompatible';
+    const isIncompatible = isIncompatibleError(error);
     const {phase} = this.store.getState().connection;
     if (isIncompatible || phase === 'connecting') {
       const reason = isIncompatible ? 'incompatible' : 'unreachable';

@@ -30,6 +30,10 @@ export class UnitLinkError extends Error {
   }
 }
 
+export function isIncompatibleError(error: unknown): boolean {
+  return error instanceof UnitLinkError && error.code === 'incompatible';
+}
+
 type LinkListeners = {
   onStatus: (status: UnitStatus) => void;
   /** Not called after `close`. */
@@ -88,8 +92,12 @@ export class UnitLink {
     return requireDecoded(decodeInformation(payload));
   }
 
+  /** Also reports the status to `onStatus`. */
   async readStatus(): Promise<UnitStatus> {
-    return requireDecoded(decodeStatus(await this.request(MessageType.status)));
+    const payload = await this.request(MessageType.status);
+    const status = requireDecoded(decodeStatus(payload));
+    this.listeners.onStatus(status);
+    return status;
   }
 
   /** Resolves to null if the unit has no record. */

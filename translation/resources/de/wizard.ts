@@ -106,9 +106,9 @@ export const wizard = {
     nearest: 'Die nächste ist {{distance}} m entfernt.',
     probableTitle: 'Diese Verbindung ist vielleicht schon geschweißt',
     probableMessage_one:
-      '{{count, number}} gute Schweißung hat diesen Barcode, nur {{distance}} m entfernt. Wahrscheinlich ist es dieselbe Verbindung.',
+      '{{count, number}} gute Schweißung hat diesen Barcode, weniger als {{distance}} m entfernt. Wahrscheinlich ist es dieselbe Verbindung.',
     probableMessage_other:
-      '{{count, number}} gute Schweißungen haben diesen Barcode, die nächste nur {{distance}} m entfernt. Wahrscheinlich ist es dieselbe Verbindung.',
+      '{{count, number}} gute Schweißungen haben diesen Barcode, die nächste weniger als {{distance}} m entfernt. Wahrscheinlich ist es dieselbe Verbindung.',
     confirm: 'Neue Verbindung bestätigen',
     confirmProbable: 'Trotzdem schweißen',
   },
@@ -133,7 +133,8 @@ export const wizard = {
       'Diese Schweißung wartet auf Gerät {{serial}}, verbunden ist aber ein anderes.',
     counterReset:
       'Der Schweißzähler des Geräts wurde zurückgesetzt. Ihre Schweißung ist an der Nummer nicht mehr zu erkennen.',
-    recordMissing: 'Das Gerät hat kein Protokoll der Schweißung {{weldNo}}.',
+    recordMissing:
+      'Das Gerät hat kein lesbares Protokoll der Schweißung {{weldNo}}.',
     waitForNext: 'Auf die nächste Schweißung dieses Geräts warten',
     voltage: 'Spannung',
     energy: 'Energie',
@@ -190,6 +191,8 @@ export const wizard = {
     approximateTitle: 'Nur der ungefähre Standort ist erlaubt',
     approximateMessage:
       'Erlauben Sie den genauen Standort, sonst kann die Markierung Kilometer daneben liegen.',
+    keptMessage:
+      'Die zuvor gefundene Position bleibt erhalten, lässt sich aber nicht verbessern.',
     retry: 'An der Verbindung neu messen',
     next: 'Weiter: Fotos',
     continueWithout: 'Weiter ohne Position',

@@ -99,9 +99,9 @@ export const wizard = {
     nearest: 'The nearest is {{distance}} m away.',
     probableTitle: 'This joint may be welded already',
     probableMessage_one:
-      '{{count, number}} OK weld has this barcode, only {{distance}} m away. It is probably the same joint.',
+      '{{count, number}} OK weld has this barcode, less than {{distance}} m away. It is probably the same joint.',
     probableMessage_other:
-      '{{count, number}} OK welds have this barcode, the nearest only {{distance}} m away. It is probably the same joint.',
+      '{{count, number}} OK welds have this barcode, the nearest less than {{distance}} m away. It is probably the same joint.',
     confirm: 'Confirm new joint',
     confirmProbable: 'Weld anyway',
   },
@@ -126,7 +126,7 @@ export const wizard = {
       'This weld is waiting for unit {{serial}}, but another unit is connected.',
     counterReset:
       'The unit’s weld counter was reset, so your weld cannot be recognised by its number.',
-    recordMissing: 'The unit has no record of weld {{weldNo}}.',
+    recordMissing: 'The unit has no readable record of weld {{weldNo}}.',
     waitForNext: 'Wait for this unit’s next weld',
     voltage: 'Voltage',
     energy: 'Energy',
@@ -181,6 +181,8 @@ export const wizard = {
     approximateTitle: 'Only approximate location is allowed',
     approximateMessage:
       'Allow precise location, or the pin may be kilometres from the joint.',
+    keptMessage:
+      'The position found earlier is kept, but it cannot be improved.',
     retry: 'Stand at the joint and retry',
     next: 'Next: photos',
     continueWithout: 'Continue without position',

@@ -1,0 +1,357 @@
+import fc from 'fast-check';
+
+import {SAMPLE_FITTINGS} from '../../dev/samples/fittings';
+import {acceptSelectedRecord} from '../../models/draftRecord';
+import {getCoolingEndMs} from '../../models/weld';
+import {
+  OTHER_UNIT,
+  restartApp,
+  startDraftFixture,
+  type DraftFixture,
+} from '../../test/draftFixture';
+import {flushPromises} from '../../test/fakes/manualClock';
+import {RESPONSE_TIMEOUT_MS} from '../welding-unit/UnitLink';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const DURATION_MS = 190_000;
+
+async function startAtWeldStep() {
+  const fixture = await startDraftFixture();
+  await fixture.advanceToWeld();
+  return fixture;
+}
+
+async function returnToRange({unit, waitForSupervision}: DraftFixture) {
+  unit.setInRange(true);
+  await waitForSupervision();
+}
+
+describe('automatic matching', () => {
+  it('accepts the next record of the unit', async () => {
+    const {finishWeld, getDraft} = await startAtWeldStep();
+
+    await finishWeld();
+
+    expect(getDraft()).toMatchObject({
+      isRecordSelected: false,
+      record: {unitSerial: 'EF-20417', unitWeldNo: 1248, result: 'ok'},
+    });
+  });
+
+  it.each(['failed', 'aborted'] as const)(
+    'keeps the result %s with its error code',
+    async result => {
+      const {finishWeld, getDraft} = await startAtWeldStep();
+
+      await finishWeld(result, 'E21');
+
+      expect(getDraft().record).toMatchObject({result, errorCode: 'E21'});
+    },
+  );
+
+  it('does not wait for the unit until the baseline is stored', async () => {
+    const {advanceToBarcode, device, enterWeldStep, getPhase} =
+      await startDraftFixture();
+    await advanceToBarcode();
+    device.storage.setFull(true);
+
+    await enterWeldStep();
+
+    expect(getPhase()).toBe('preparing');
+  });
+
+  it('keeps the first record when the unit makes another weld', async () => {
+    const {finishWeld, getDraft} = await startAtWeldStep();
+    await finishWeld('failed');
+
+    await finishWeld('ok');
+
+    expect(getDraft().record).toMatchObject({
+      unitWeldNo: 1248,
+      result: 'failed',
+    });
+  });
+
+  it('locks the barcode with the record', async () => {
+    const {finishWeld, getDraft, scanBarcode} = await startAtWeldStep();
+    await finishWeld();
+
+    await scanBarcode(SAMPLE_FITTINGS.elbow.barcode);
+
+    expect(getDraft().barcode?.code).toBe(SAMPLE_FITTINGS.coupler.barcode);
+  });
+
+  it('ignores a weld made after the user went back to the barcode', async () => {
+    const {draftService, finishWeld, getDraft} = await startAtWeldStep();
+    await draftService.goToStep('barcode');
+
+    await finishWeld();
+
+    expect(getDraft().record).toBeNull();
+  });
+
+  it('keeps waiting for a running weld when the user goes back', async () => {
+    const {draftService, finishWeld, getDraft, unit} = await startAtWeldStep();
+    unit.startWeld();
+    await draftService.goToStep('barcode');
+
+    await finishWeld();
+
+    expect(getDraft().record?.unitWeldNo).toBe(1248);
+  });
+
+  it('reads the record while the wizard is closed', async () => {
+    const {closeWizard, finishWeld, getDraft} = await startAtWeldStep();
+    closeWizard();
+
+    await finishWeld();
+
+    expect(getDraft().record?.unitWeldNo).toBe(1248);
+  });
+
+  it('reads the record on return to the foreground after the phone was locked', async () => {
+    const {device, getDraft, unit} = await startAtWeldStep();
+    device.appLifecycle.setForeground(false);
+    device.bluetooth.dropLink();
+    unit.finishWeld();
+
+    device.appLifecycle.setForeground(true);
+    await flushPromises();
+
+    expect(getDraft().record?.unitWeldNo).toBe(1248);
+  });
+
+  it('reads the record of a weld that finished while the app was not running', async () => {
+    const fixture = await startAtWeldStep();
+    fixture.stopApp();
+    fixture.unit.finishWeld();
+
+    const {getDraft} = await startDraftFixture(fixture);
+
+    expect(getDraft().record?.unitWeldNo).toBe(1248);
+  });
+});
+
+describe('a link that drops', () => {
+  it('stores no partial record when the link drops in the middle of one', async () => {
+    const {device, finishWeld, getDraft} = await startAtWeldStep();
+    device.bluetooth.injectRecordFault('dropLink');
+
+    await finishWeld();
+
+    expect(getDraft().record).toBeNull();
+  });
+
+  it('reads the full record after a drop in the middle of it', async () => {
+    const {device, finishWeld, getDraft, waitForSupervision} =
+      await startAtWeldStep();
+    device.bluetooth.injectRecordFault('dropLink');
+    await finishWeld('failed', 'E21');
+
+    await waitForSupervision();
+
+    expect(getDraft().record).toMatchObject({
+      unitWeldNo: 1248,
+      durationS: 190,
+      errorCode: 'E21',
+    });
+  });
+
+  it('requests the record again after a corrupt frame', async () => {
+    const {clock, device, finishWeld, getDraft} = await startAtWeldStep();
+    device.bluetooth.injectRecordFault('corruptFrame');
+    await finishWeld();
+
+    await clock.advanceTime(RESPONSE_TIMEOUT_MS);
+
+    expect(getDraft().record).toMatchObject({
+      unitWeldNo: 1248,
+      coolingTimeS: 900,
+    });
+  });
+
+  it('keeps waiting when the latest record after a reconnect is the previous weld', async () => {
+    const fixture = await startDraftFixture();
+    await fixture.finishWeld();
+    await fixture.advanceToWeld();
+    fixture.unit.setInRange(false);
+
+    await returnToRange(fixture);
+
+    expect(fixture.getPhase()).toBe('waiting');
+  });
+
+  it("gets its own record when another crew's weld also finished meanwhile", async () => {
+    const fixture = await startAtWeldStep();
+    fixture.unit.setInRange(false);
+    await fixture.finishWeld('failed');
+    await fixture.finishWeld('ok');
+
+    await returnToRange(fixture);
+
+    expect(fixture.getDraft().record).toMatchObject({
+      unitWeldNo: 1248,
+      result: 'failed',
+    });
+  });
+
+  it('never takes the record with the expected number from another unit', async () => {
+    const {connectUnit, device, getPhase, waitForSupervision} =
+      await startAtWeldStep();
+    await connectUnit(OTHER_UNIT);
+
+    device.bluetooth.getUnit(OTHER_UNIT.serial).finishWeld();
+    await waitForSupervision();
+
+    expect(getPhase()).toBe('otherUnit');
+  });
+
+  it('accepts the record of another unit once the user has chosen it', async () => {
+    const {connectUnit, device, draftService, getDraft} =
+      await startAtWeldStep();
+    await connectUnit(OTHER_UNIT);
+    await draftService.resetBaseline();
+    await flushPromises();
+
+    device.bluetooth.getUnit(OTHER_UNIT.serial).finishWeld();
+    await flushPromises();
+
+    expect(getDraft().record?.unitSerial).toBe(OTHER_UNIT.serial);
+  });
+
+  it('says so when the unit has overwritten the expected record', async () => {
+    const fixture = await startAtWeldStep();
+    fixture.unit.setInRange(false);
+    await fixture.finishWeld();
+    await fixture.finishWeld();
+    fixture.unit.store.setState(({records}) => ({records: records.slice(1)}));
+
+    await returnToRange(fixture);
+
+    expect(fixture.getPhase()).toBe('recordMissing');
+  });
+
+  it('says so when the expected record is malformed', async () => {
+    const {finishWeld, getPhase} = await startAtWeldStep();
+
+    await finishWeld('failed', 'E'.repeat(17));
+
+    expect(getPhase()).toBe('recordMissing');
+  });
+
+  it('ends with its own record after any sequence of faults, restarts and other welds', async () => {
+    const actions: Record<string, (fixture: DraftFixture) => unknown> = {
+      finishWeld: ({unit}) => unit.finishWeld('ok'),
+      finishOtherUnitWeld: ({device}) =>
+        device.bluetooth.getUnit(OTHER_UNIT.serial).finishWeld('ok'),
+      connectOtherUnit: ({connectUnit}) => connectUnit(OTHER_UNIT),
+      leaveRange: ({unit}) => unit.setInRange(false),
+      returnToRange,
+      dropInRecord: ({device}) =>
+        device.bluetooth.injectRecordFault('dropLink'),
+      corruptFrame: ({device}) =>
+        device.bluetooth.injectRecordFault('corruptFrame'),
+      fillStorage: ({device}) => device.storage.setFull(true),
+      closeWizard: ({closeWizard}) => closeWizard(),
+    };
+    const sequences = fc.array(
+      fc.constantFrom('restart', ...Object.keys(actions)),
+      {maxLength: 10},
+    );
+
+    await fc.assert(
+      fc.asyncProperty(sequences, async names => {
+        let fixture = await startAtWeldStep();
+        for (const name of names) {
+          fixture = name === 'restart' ? await restartApp(fixture) : fixture;
+          await actions[name]?.(fixture);
+        }
+        fixture.unit.setInRange(true);
+        await fixture.finishWeld();
+        await fixture.connectUnit();
+        await fixture.clock.advanceTime(4 * RESPONSE_TIMEOUT_MS);
+
+        expect(fixture.getDraft().record).toMatchObject({
+          unitSerial: 'EF-20417',
+          unitWeldNo: 1248,
+        });
+        fixture.stopApp();
+      }),
+      {seed: 1248, numRuns: 100},
+    );
+  });
+});
+
+describe('records that need a confirmation', () => {
+  it('does not accept a weld that was already running at step 3', async () => {
+    const {advanceToWeld, finishWeld, getDraft, unit} =
+      await startDraftFixture();
+    unit.startWeld();
+    await advanceToWeld();
+
+    await finishWeld();
+
+    expect(getDraft().record).toBeNull();
+  });
+
+  it('lets the record of a weld started before step 3 be selected', async () => {
+    const {advanceToWeld, draftService, finishWeld, getDraft} =
+      await startDraftFixture();
+    await finishWeld();
+    await advanceToWeld();
+    const records = await draftService.matcher.readRecentRecords();
+
+    await draftService.update(draft =>
+      records.reduce(acceptSelectedRecord, draft),
+    );
+
+    expect(getDraft()).toMatchObject({
+      isRecordSelected: true,
+      record: {unitWeldNo: 1248},
+    });
+  });
+
+  it('accepts nothing after a counter reset, even when the expected number returns', async () => {
+    const {advanceToWeld, finishWeld, getPhase, unit} =
+      await startDraftFixture();
+    unit.resetCounter();
+    await finishWeld();
+    await advanceToWeld();
+
+    unit.resetCounter();
+    await flushPromises();
+    await finishWeld();
+    await finishWeld();
+
+    expect(getPhase()).toBe('counterReset');
+  });
+});
+
+describe('wrong clocks', () => {
+  it("derives the start from the record's age when the unit's clock says 2000-01-01", async () => {
+    const {clock, finishWeld, getDraft, unit} = await startAtWeldStep();
+    unit.setUnitTime(Date.parse('2000-01-01T00:03:10Z'));
+
+    await finishWeld();
+
+    expect(getDraft().record).toMatchObject({
+      startedAt: new Date(clock.getTimeMs() - DURATION_MS).toISOString(),
+      unitStartedAt: '2000-01-01T00:00:00.000Z',
+    });
+  });
+
+  it("times the weld and its cooling by the server when the phone's clock is a day ahead", async () => {
+    const {clock, finishWeld, getDraft, services} = await startAtWeldStep();
+    const trueTimeMs = clock.getTimeMs();
+    clock.setTimeMs(trueTimeMs + DAY_MS);
+    services.serverClock.recordServerTime(trueTimeMs);
+
+    await finishWeld();
+
+    const {record} = getDraft();
+    expect(record?.startedAt).toBe(
+      new Date(trueTimeMs - DURATION_MS).toISOString(),
+    );
+    expect(record && getCoolingEndMs(record)).toBe(trueTimeMs + 900_000);
+  });
+});
