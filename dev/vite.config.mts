@@ -20,10 +20,10 @@ const samplePhotos: Plugin = {
   configureServer(server) {
     server.middlewares.use('/sample-photos', (request, response, next) => {
       server
-        .ssrLoadModule('/samples/photoJpeg.ts')
-        .then(module => module.renderPhotoJpeg(Number(request.url?.slice(1))))
-        .then(jpeg =>
-          response.setHeader('Content-Type', 'image/jpeg').end(jpeg),
+        .ssrLoadModule('/samples/drawings.ts')
+        .then(module => module.drawJointPhotoSvg(Number(request.url?.slice(1))))
+        .then(svg =>
+          response.setHeader('Content-Type', 'image/svg+xml').end(svg),
         )
         .catch(next);
     });

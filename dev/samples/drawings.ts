@@ -87,7 +87,7 @@ const drawTerminal = (x: number) =>
 export function drawJointPhotoSvg(variant: number): string {
   const getRandom = createRandom(variant);
   const stones = drawStones(getRandom);
-  const angle = Math.round(getRandom() * 56 - 28);
+  const angle = ((variant * 37 + 14) % 60) - 30;
   const scale = 0.95 + getRandom() * 0.45;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${PHOTO_WIDTH}" height="${PHOTO_HEIGHT}" viewBox="0 0 ${PHOTO_WIDTH} ${PHOTO_HEIGHT}">
     <defs>

@@ -113,12 +113,11 @@ export function createSampleWelds(
     const crewIndex = age % 5 < 3 ? 0 : 1;
     const unitWeldNo = nextWeldNos[crewIndex] ?? 0;
     nextWeldNos[crewIndex] = unitWeldNo - 1;
-    const fittingIndex = Math.floor(getRandom() * FITTING_MIX.length);
+    const fittingIndex = (age * 7) % FITTING_MIX.length;
     const fitting = SAMPLE_FITTINGS[FITTING_MIX[fittingIndex] ?? 'coupler'];
     const outcome = getOutcome(age);
     const ambientTempC = 4 + Math.round(getRandom() * 8);
-    const plannedDurationS =
-      Number(fitting.barcode.slice(18, 21)) + 20 - ambientTempC;
+    const plannedDurationS = fitting.diameterMm * 1.65 + 16 - ambientTempC;
     const durationS = Math.round(
       plannedDurationS * (outcome.result === 'ok' ? 1 : 0.35),
     );

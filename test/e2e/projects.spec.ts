@@ -27,4 +27,7 @@ test('acceptance 2: a created project is active and has its creator as manager',
     'Active',
   );
   await phone.openProject({name: 'Bypass Road North'});
+  await phone.openTab('Team');
+  await expect(phone.getText('Katrin Vogel (you)')).toBeVisible();
+  await expect(phone.getText('Manager')).toBeVisible();
 });
