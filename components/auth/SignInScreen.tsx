@@ -1,13 +1,10 @@
-import LogIn from 'lucide-react-native/icons/log-in';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles} from '../../stylesheets/theme';
-import {useSession} from '../ServicesContext';
 import {Logo} from '../ui/Logo';
-import {Notice} from '../ui/Notice';
 import {Text} from '../ui/Text';
 import {CodeForm} from './CodeForm';
 import {EmailForm} from './EmailForm';
@@ -16,7 +13,6 @@ export function SignInScreen() {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const session = useSession();
   const scrollView = useRef<ScrollView>(null);
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -49,13 +45,6 @@ export function SignInScreen() {
           </Text>
         </View>
         <View style={[styles.sheet, {paddingBottom: insets.bottom + 12}]}>
-          {session.status === 'signedOut' && session.isExpired && (
-            <Notice
-              tone="warning"
-              icon={LogIn}
-              message={t('auth.sessionExpired')}
-            />
-          )}
           {isCodeSent ? (
             <CodeForm
               email={email}

@@ -2,8 +2,6 @@ export const auth = {
   tagline: 'Jede Schweißung dokumentiert,\nbevor der Graben zu ist.',
   title: 'Anmelden oder registrieren',
   intro: 'Sie erhalten einen Code per E-Mail. Ein Passwort brauchen Sie nicht.',
-  sessionExpired:
-    'Ihre Sitzung ist beendet. Melden Sie sich erneut an. Nicht gesendete Schweißungen sind auf diesem Telefon gesichert.',
   sendCode: 'Code senden',
   codeTitle: 'Code eingeben',
   codeSent: 'Wir haben 6 Ziffern an {{email}} gesendet.',

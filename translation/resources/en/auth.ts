@@ -2,8 +2,6 @@ export const auth = {
   tagline: 'Every weld on record\nbefore the trench closes.',
   title: 'Sign in or sign up',
   intro: 'We email you a code. No password needed.',
-  sessionExpired:
-    'Your session has ended. Sign in again; unsent welds are safe on this phone.',
   sendCode: 'Send code',
   codeTitle: 'Enter your code',
   codeSent: 'We sent 6 digits to {{email}}.',
