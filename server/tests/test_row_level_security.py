@@ -83,11 +83,12 @@ def test_internal_table_is_unreadable(manager, table_name):
     "statement",
     [
         "UPDATE projects SET name = 'Changed' WHERE id = :id",
-        "UPDATE memberships SET role = 'viewer' WHERE project_id = :id",
-        "DELETE FROM memberships WHERE project_id = :id",
+        "UPDATE memberships SET role = 'viewer' WHERE project_id = :id AND role = 'welder'",
+        "DELETE FROM memberships WHERE project_id = :id AND role = 'welder'",
         "UPDATE welds SET note = 'Changed' WHERE project_id = :id",
     ],
 )
+@pytest.mark.usefixtures("welder")
 def test_outsider_changes_no_row(project, manager, outsider, statement):
     assert count_rows(manager, statement, id=project.id) == 1
     assert count_rows(outsider, statement, id=project.id) == 0
