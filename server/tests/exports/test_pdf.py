@@ -3,7 +3,7 @@ import pytest
 from tests import factories
 from tests.exports.support import ExportClient, extract_text
 from trenchlog.exports.texts import CATALOGUE
-from trenchlog.exports.writers.pdf import typography, weld_table
+from trenchlog.exports.writers.pdf import typography, weld_sections, weld_table
 from trenchlog.exports.writers.pdf.typography import measure_text, wrap_text
 
 
@@ -86,6 +86,11 @@ def test_section_with_photos_has_the_remaining_unit_data(exports, project, welde
     assert len(page.images) == 1
     assert "Ambient temperature 0.0 °C Cooling time 600 s" in extract_text(page)
     assert "Note: Repaired" in extract_text(page)
+
+
+@pytest.mark.parametrize(("photo_count", "expected_edge_px"), [(1, 640), (1500, 640), (6000, 320)])
+def test_photos_shrink_so_that_their_pixel_total_is_bounded(photo_count, expected_edge_px):
+    assert weld_sections.get_photo_edge_px(photo_count) == expected_edge_px
 
 
 def test_protocol_uses_the_requesters_words_and_decimal_symbol(exports, project, welder):

@@ -32,7 +32,8 @@ def verify_jpeg(content: bytes) -> tuple[int, int]:
 def render_upright_jpeg(path: Path, max_edge_px: int) -> bytes:
     """Return a copy that is scaled down, rotated upright and free of metadata."""
     with Image.open(path, formats=["JPEG"]) as image:
-        image.thumbnail((max_edge_px, max_edge_px))
+        # A gap of 1 lets the JPEG decoder do most of the scaling, which is several times faster.
+        image.thumbnail((max_edge_px, max_edge_px), reducing_gap=1)
         upright = ImageOps.exif_transpose(image).convert("RGB")
     output = BytesIO()
     upright.save(output, "JPEG", quality=JPEG_QUALITY)

@@ -1,6 +1,7 @@
 """The appendix: a section per weld with all its data and its photos."""
 
 import io
+import math
 from collections.abc import Callable, Iterable
 
 from reportlab.lib.utils import ImageReader
@@ -51,6 +52,8 @@ PHOTO_GAP = 8
 MAX_PHOTO_HEIGHT = 116
 # At least 300 dpi at the printed size, so that a label stays legible when zoomed on a screen.
 MAX_PHOTO_EDGE_PX = 640
+# ReportLab holds every image in memory until it saves, so more photos share these photos' pixels.
+MAX_FULL_SIZE_PHOTO_COUNT = 1500
 
 _Reader = tuple[Column, Callable[[Row], str | None]]
 
@@ -108,11 +111,17 @@ def _create_field(document: Document, reader: _Reader, weld: WeldRow, span: int)
     return Field(column.get_label(document.report.language), value, span * GRID_UNIT)
 
 
+def get_photo_edge_px(photo_count: int) -> int:
+    pixel_share = min(1, MAX_FULL_SIZE_PHOTO_COUNT / photo_count)
+    return round(MAX_PHOTO_EDGE_PX * math.sqrt(pixel_share))
+
+
 def _add_photos(document: Document, photos: list[PhotoFile]) -> None:
     if not photos:
         return
+    edge_px = get_photo_edge_px(document.report.totals.received_photo_count)
     images = [
-        ImageReader(io.BytesIO(render_upright_jpeg(photo.path, MAX_PHOTO_EDGE_PX)))
+        ImageReader(io.BytesIO(render_upright_jpeg(photo.path, edge_px)))
         for photo in photos
     ]
     aspect_ratios = [width / height for width, height in (image.getSize() for image in images)]
