@@ -1,12 +1,15 @@
 import os
 import subprocess
 import sys
+import tempfile
 import time
 from datetime import timedelta
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 from celery import Celery
+from openpyxl import Workbook
 from sqlalchemy import update
 from sqlalchemy.exc import NoResultFound
 
@@ -141,6 +144,17 @@ def test_job_fails_when_its_requester_was_removed(client, project, viewer):
 
     assert get_stored_state(job_id) == "failed"
     assert list_job_files(job_id) == []
+
+
+def test_failed_workbook_leaves_no_temporary_file(exports, monkeypatch, tmp_path):
+    monkeypatch.setattr(tempfile, "tempdir", str(tmp_path))
+    monkeypatch.setattr(Workbook, "save", Mock(side_effect=OSError("No space left on device")))
+    job_id = exports.request_job("xls").json()["id"]
+
+    with pytest.raises(OSError, match="No space"):
+        tasks.run_job(job_id)
+
+    assert [*tmp_path.iterdir(), *list_job_files(job_id)] == []
 
 
 def test_unreachable_broker_refuses_the_export_but_not_a_weld(

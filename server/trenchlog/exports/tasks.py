@@ -1,8 +1,10 @@
 """The worker's side of exports. The privileged session touches only export_jobs."""
 
 import shutil
+import tempfile
 import time
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from uuid import UUID
 
@@ -33,7 +35,7 @@ def run_job(job_id: str) -> None:
 
     file_key = f"{get_directory_key(job.id)}/export"
     try:
-        with open_atomic_writer(file_key) as output:
+        with open_atomic_writer(file_key) as output, redirect_temporary_files(job.id):
             write_export(output, job, create_progress_recorder(job.id))
         update_pending_job(job.id, state=ExportState.READY, file_key=file_key, progress=1)
     except Exception:
@@ -101,6 +103,20 @@ def create_progress_recorder(job_id: UUID) -> Callable[[float], None]:
 def get_directory_key(job_id: UUID) -> str:
     """A directory per job also captures the temporary file that a killed worker leaves."""
     return f"exports/{job_id}"
+
+
+@contextmanager
+def redirect_temporary_files(job_id: UUID) -> Iterator[None]:
+    """openpyxl buffers sheets in the default temporary directory and leaves them after a failure.
+
+    The setting is global, which is safe because a worker process runs one task at a time.
+    """
+    previous_directory = tempfile.tempdir
+    tempfile.tempdir = str(get_file_path(get_directory_key(job_id)))
+    try:
+        yield
+    finally:
+        tempfile.tempdir = previous_directory
 
 
 def delete_job_files(job_id: UUID) -> None:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Sequence
+from contextlib import closing
 from datetime import datetime
 from functools import partial
 from typing import BinaryIO
@@ -65,14 +66,12 @@ def write_workbook(
     )
     component_sheet = _Sheet(workbook, get_text("components_title"), COMPONENT_COLUMNS, report)
 
-    for weld in welds:
-        weld_sheet.append_row(weld)
-        detail_sheet.append_row(weld)
-    for component in components:
-        component_sheet.append_row(component)
-
-    for sheet in (weld_sheet, detail_sheet, component_sheet):
-        sheet.add_filter()
+    with closing(weld_sheet), closing(detail_sheet), closing(component_sheet):
+        for weld in welds:
+            weld_sheet.append_row(weld)
+            detail_sheet.append_row(weld)
+        for component in components:
+            component_sheet.append_row(component)
     workbook.save(output)
 
 
@@ -118,8 +117,9 @@ class _Sheet:
         self._sheet.append([read_cell(row) for read_cell in self._readers])
         self._row_count += 1
 
-    def add_filter(self) -> None:
+    def close(self) -> None:
         self._sheet.auto_filter.ref = f"A1:{get_column_letter(len(self._readers))}{self._row_count}"
+        self._sheet.close()
 
     def _create_header_cell(self, header: str) -> Cell:
         cell = WriteOnlyCell(self._sheet, header)

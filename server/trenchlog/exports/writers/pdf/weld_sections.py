@@ -120,10 +120,7 @@ def _add_photos(document: Document, photos: list[PhotoFile]) -> None:
     if not photos:
         return
     edge_px = get_photo_edge_px(document.report.totals.received_photo_count)
-    images = [
-        ImageReader(io.BytesIO(render_upright_jpeg(photo.path, edge_px)))
-        for photo in photos
-    ]
+    images = [ImageReader(io.BytesIO(render_upright_jpeg(photo.path, edge_px))) for photo in photos]
     aspect_ratios = [width / height for width, height in (image.getSize() for image in images)]
     available_width = CONTENT_WIDTH - PHOTO_GAP * (len(photos) - 1)
     height = min(MAX_PHOTO_HEIGHT, available_width / sum(aspect_ratios))
