@@ -7,10 +7,9 @@ import {hasOutcome} from '../../models/componentSearch';
 import {type CountedOutcome, sumCounts} from '../../models/weld';
 import {Badge} from '../ui/Badge';
 import {FittingDrawing} from '../ui/FittingDrawing';
-import {ListRow} from '../ui/ListRow';
-import {Text} from '../ui/Text';
 import {Tile} from '../ui/Tile';
 import {OUTCOME_STYLES} from '../welds/OutcomeBadge';
+import {ResultRow} from '../welds/ResultRow';
 import {useComponentName} from '../welds/useComponentName';
 import {useOutcomeCountTexts} from '../welds/useOutcomeCountTexts';
 
@@ -32,7 +31,7 @@ export const ComponentRow = memo(function Row({component, onPress}: Props) {
   const otherCounts = getCountTexts({...component, [countKey]: 0});
 
   return (
-    <ListRow
+    <ResultRow
       leading={
         <Tile>
           <FittingDrawing componentType={component.componentType} />
@@ -42,17 +41,15 @@ export const ComponentRow = memo(function Row({component, onPress}: Props) {
       subtitle={[component.manufacturerCode, `…${barcodeTail}`]
         .filter(Boolean)
         .join(' · ')}
-      trailing={
-        <>
-          <Badge
-            {...OUTCOME_STYLES[outcome]}
-            label={t(`welds.${countKey}`, {count: component[countKey]})}
-          />
-          <Text variant="detail" color="secondary" align="right">
-            {otherCounts.join(', ') ||
-              t('common.weldCount', {count: sumCounts(component)})}
-          </Text>
-        </>
+      badge={
+        <Badge
+          {...OUTCOME_STYLES[outcome]}
+          label={t(`welds.${countKey}`, {count: component[countKey]})}
+        />
+      }
+      figures={
+        otherCounts.join(', ') ||
+        t('common.weldCount', {count: sumCounts(component)})
       }
       onPress={() => onPress(component.id)}
     />

@@ -1,3 +1,4 @@
+import type {LucideIcon} from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState} from 'react';
@@ -10,6 +11,7 @@ import {fillDays} from '../../models/dayCounts';
 import {TOUCH_TARGET} from '../../stylesheets/tokens';
 import {useFormat} from '../../translation/useFormat';
 import {useCurrentProject} from '../projects/ProjectProvider';
+import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
 import {SectionLabel} from '../ui/SectionLabel';
 import {Text} from '../ui/Text';
@@ -17,7 +19,7 @@ import {useToday} from '../welds/useToday';
 import {DayBars} from './DayBars';
 
 const DAY_COUNT = 14;
-const CHART_HEIGHT = 112;
+const CHART_HEIGHT = 132;
 
 /** Two weeks of `days` at a time, starting with the last two that have welds. */
 export function DayChart({days}: {days: DayCount[]}) {
@@ -33,6 +35,7 @@ export function DayChart({days}: {days: DayCount[]}) {
     -pageOffset * DAY_COUNT,
   );
   const firstDate = addCalendarDays(lastDate, 1 - DAY_COUNT);
+  const hasEarlierDays = days.some(({date}) => date < firstDate);
   const visibleDays = fillDays(days, lastDate, DAY_COUNT);
   const formatDay = (date: string) =>
     date === today ? t('common.today') : formatShortCalendarDate(date);
@@ -43,22 +46,22 @@ export function DayChart({days}: {days: DayCount[]}) {
         <View style={styles.title}>
           <SectionLabel title={t('statistics.weldsPerDay')} />
         </View>
-        {days.some(({date}) => date < firstDate) && (
-          <IconButton
-            icon={ChevronLeft}
-            label={t('statistics.earlier')}
-            onPress={() => setPageOffset(pageOffset + 1)}
-          />
-        )}
-        <View style={styles.slot}>
-          {pageOffset > 0 && (
-            <IconButton
+        {(hasEarlierDays || pageOffset > 0) && (
+          <>
+            <PageButton
+              icon={ChevronLeft}
+              label={t('statistics.earlier')}
+              isEnabled={hasEarlierDays}
+              onPress={() => setPageOffset(pageOffset + 1)}
+            />
+            <PageButton
               icon={ChevronRight}
               label={t('statistics.later')}
+              isEnabled={pageOffset > 0}
               onPress={() => setPageOffset(pageOffset - 1)}
             />
-          )}
-        </View>
+          </>
+        )}
       </View>
       <View
         accessible
@@ -73,8 +76,7 @@ export function DayChart({days}: {days: DayCount[]}) {
           )
           .join('; ')}
       >
-        <DayTotals days={visibleDays} />
-        <DayBars days={visibleDays} height={CHART_HEIGHT} />
+        <DayBars hasTotals days={visibleDays} height={CHART_HEIGHT} />
       </View>
       <View style={styles.axis}>
         {[firstDate, addCalendarDays(lastDate, -DAY_COUNT / 2), lastDate].map(
@@ -89,23 +91,19 @@ export function DayChart({days}: {days: DayCount[]}) {
   );
 }
 
-function DayTotals({days}: {days: DayCount[]}) {
-  return (
-    <View style={styles.totals}>
-      {days.map(({date, okCount, failedCount}) => (
-        <Text
-          key={date}
-          variant="caption"
-          color="secondary"
-          align="center"
-          allowFontScaling={false}
-          adjustsFontSizeToFit
-          numberOfLines={1}
-          style={styles.total}
-        >
-          {okCount + failedCount || ''}
-        </Text>
-      ))}
+type PageButtonProps = {
+  icon: LucideIcon;
+  label: string;
+  isEnabled: boolean;
+  onPress: () => void;
+};
+
+function PageButton({isEnabled, ...props}: PageButtonProps) {
+  return isEnabled ? (
+    <IconButton {...props} />
+  ) : (
+    <View style={styles.disabledButton}>
+      <Icon icon={props.icon} color="separator" size={24} />
     </View>
   );
 }
@@ -118,8 +116,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
   },
   title: {flex: 1},
-  slot: {width: TOUCH_TARGET},
-  totals: {flexDirection: 'row'},
-  total: {flex: 1, fontSize: 11},
+  disabledButton: {width: TOUCH_TARGET, alignItems: 'center'},
   axis: {flexDirection: 'row', justifyContent: 'space-between'},
 });

@@ -10,10 +10,11 @@ import type {SyncState} from '../../models/syncQueue';
 import {getOutcome, isPositionInaccurate} from '../../models/weld';
 import {useFormat} from '../../translation/useFormat';
 import {FittingDrawing} from '../ui/FittingDrawing';
-import {IconLine, ListRow} from '../ui/ListRow';
+import {IconLine} from '../ui/ListRow';
 import {Text} from '../ui/Text';
 import {Tile} from '../ui/Tile';
 import {OutcomeBadge} from './OutcomeBadge';
+import {ResultRow} from './ResultRow';
 import {SYNC_STATE_STYLES} from './syncStateStyles';
 import {useComponentName} from './useComponentName';
 import {useCoolingEnd} from './useCoolingEnd';
@@ -37,22 +38,18 @@ export const WeldRow = memo(function Row({
   const getComponentName = useComponentName();
   const welderName = weld.welderName ?? t('common.formerMember');
   return (
-    <ListRow
+    <ResultRow
       leading={<WeldTile weld={weld} />}
       title={getComponentName(weld)}
       subtitle={`${formatTime(weld.startedAt)} · ${welderName}`}
-      trailing={
-        <>
-          <OutcomeBadge outcome={getOutcome(weld)} errorCode={weld.errorCode} />
-          <Text variant="detail" color="secondary" align="right">
-            {`${formatNumber(weld.nominalVoltageV)} V · ${weld.durationS} s`}
-          </Text>
-        </>
+      badge={
+        <OutcomeBadge outcome={getOutcome(weld)} errorCode={weld.errorCode} />
       }
+      figures={`${formatNumber(weld.nominalVoltageV)} V · ${weld.durationS} s`}
       onPress={onPress && (() => onPress(weld.id))}
     >
       <StatusLines weld={weld} timeZone={timeZone} syncState={syncState} />
-    </ListRow>
+    </ResultRow>
   );
 });
 

@@ -14,9 +14,9 @@ export function useDurationText(): (durationS: number) => string {
     const minutes = Math.floor(durationS / secondsInMinute) % minutesInHour;
     const seconds = hours > 0 ? 0 : durationS % secondsInMinute;
     const parts = [
-      hours > 0 && `${formatNumber(hours)} h`,
-      minutes > 0 && `${minutes} min`,
-      seconds > 0 && `${seconds} s`,
+      hours > 0 && `${formatNumber(hours)}\u00a0h`,
+      minutes > 0 && `${minutes}\u00a0min`,
+      seconds > 0 && `${seconds}\u00a0s`,
     ];
     return parts.filter(Boolean).join(' ') || '0 s';
   };

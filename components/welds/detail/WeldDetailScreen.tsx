@@ -45,6 +45,7 @@ function SwipeableWelds({
 }) {
   const {t} = useTranslation();
   const {formatNumber} = useFormat();
+  const {weldCount} = useCurrentProject();
   const list = useWeldList(filter, {refetchOnMount: false});
   const ids = useSwipeOrder(list.welds, weldId);
   const [index, setIndex] = useState(ids.indexOf(weldId));
@@ -57,7 +58,14 @@ function SwipeableWelds({
     }
   }
 
-  const total = formatNumber(ids.length) + (list.query.hasNextPage ? '+' : '');
+  // Only the unfiltered list has a known length before its last page.
+  const isFeed = Object.keys(filter).length === 0;
+  const partialTotal = isFeed
+    ? formatNumber(Math.max(weldCount, ids.length))
+    : `${formatNumber(ids.length)}+`;
+  const total = list.query.hasNextPage
+    ? partialTotal
+    : formatNumber(ids.length);
   const subtitle = t(
     hasNext ? 'weldDetail.positionWithHint' : 'weldDetail.position',
     {number: index + 1, total},

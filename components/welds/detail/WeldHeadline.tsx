@@ -77,15 +77,22 @@ const useStyles = createStyles(({colors}) => ({
     alignItems: 'flex-start',
     gap: 12,
   },
-  summary: {flexGrow: 1, flexShrink: 1, flexBasis: 165, gap: 8},
+  // The summary takes the spare width, unless the box has wrapped onto its own line.
+  summary: {flexGrow: 1000, flexShrink: 1, flexBasis: 165, gap: 8},
   badges: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   box: {
+    flexGrow: 1,
     flexDirection: 'row',
     padding: 4,
     borderRadius: RADIUS,
     backgroundColor: colors.surface,
   },
-  date: {alignItems: 'center', justifyContent: 'center', paddingHorizontal: 8},
+  date: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+  },
   number: {
     minWidth: 60,
     minHeight: 56,

@@ -4,6 +4,7 @@ import type {
   StatisticsGroup,
   Weld,
 } from '../../../models/api';
+import {matchesCode} from '../../../models/weldList';
 import type {
   ComponentListQuery,
   WeldListQuery,
@@ -49,6 +50,12 @@ function groupWelds<Key>(welds: Weld[], getKey: (weld: Weld) => Key) {
 }
 
 function matchesWeld(weld: Weld, query: WeldListQuery): boolean {
+  if (
+    query.traceabilityCode &&
+    !matchesCode(weld.traceabilityCode, query.traceabilityCode)
+  ) {
+    return false;
+  }
   return [
     [query.outcome, getCountedOutcome(weld)],
     [query.componentId, weld.componentId],
@@ -57,7 +64,6 @@ function matchesWeld(weld: Weld, query: WeldListQuery): boolean {
     [query.diameterMm, weld.diameterMm],
     [query.unitSerial, weld.unitSerial],
     [query.hasPosition, weld.lat !== null],
-    [query.traceabilityCode, weld.traceabilityCode],
   ].every(([expected, actual]) => (expected ?? actual) === actual);
 }
 

@@ -1,0 +1,109 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {PAGE_SIZE} from '../../services/queries/welds';
+import {buildWeld} from '../../test/factories';
+import {pressByRole, renderProject} from '../../test/renderProject';
+import {
+  createTestEnvironment,
+  type TestEnvironment,
+} from '../../test/testEnvironment';
+import {SEARCH_DELAY_MS} from './useComponentSearch';
+
+const TEE_BARCODE = '950107321103408521803377';
+const tee = buildWeld({
+  unitWeldNo: 7001,
+  componentId: 'tee',
+  componentType: 'tee',
+  barcode: TEE_BARCODE,
+  traceabilityCode: 'LOT-4711',
+  startedAt: '2026-06-01T08:00:00Z',
+});
+
+async function renderComponents(welds = [buildWeld(), tee]) {
+  const environment = await renderProject(await createTestEnvironment({welds}));
+  await pressByRole('tab', 'Components');
+  return environment;
+}
+
+async function enterSearch({clock}: TestEnvironment, text: string) {
+  fireEvent.changeText(
+    await screen.findByLabelText('Barcode, type or batch'),
+    text,
+  );
+  await act(() => clock.advanceTime(SEARCH_DELAY_MS));
+}
+
+const getListedNames = () =>
+  screen.queryAllByText(/ d110$/).map(({props}) => props.children);
+
+test('the Failed filter finds one failure among 58 identical couplers', async () => {
+  const failure = buildWeld({
+    result: 'failed',
+    startedAt: '2026-06-01T08:00:00Z',
+  });
+  await renderComponents([
+    failure,
+    tee,
+    ...Array.from({length: 57}, () => buildWeld()),
+  ]);
+
+  await pressByRole('radio', 'Failed 1');
+
+  expect(getListedNames()).toEqual(['Coupler d110']);
+  expect(screen.getByRole('button', {name: '1 failed'})).toHaveTextContent(
+    /57 OK/,
+  );
+});
+
+test.each(['0732 1103-4085', 'TEE', 'tee 110', 'lot-4711'])(
+  'finds a component offline by %j',
+  async search => {
+    const environment = await renderComponents();
+    act(() => environment.setOnline(false));
+
+    await enterSearch(environment, search);
+
+    expect(getListedNames()).toEqual(['Tee d110']);
+  },
+);
+
+test('finds a batch whose weld is not among the cached ones', async () => {
+  const newerWelds = Array.from({length: PAGE_SIZE}, () => buildWeld());
+  const environment = await renderComponents([tee, ...newerWelds]);
+  await enterSearch(environment, '4711');
+
+  await pressByRole('button', /Welds of this batch/);
+
+  expect(await screen.findByText('7001')).toBeVisible();
+});
+
+test('searches for a scanned barcode', async () => {
+  const {device} = await renderComponents();
+  await pressByRole('button', 'Scan a label');
+
+  act(() =>
+    device.camera.emitFrame([{symbology: 'other', value: TEE_BARCODE}]),
+  );
+
+  expect(getListedNames()).toEqual(['Tee d110']);
+});
+
+test('leads back to all components from a search without matches', async () => {
+  await enterSearch(await renderComponents(), 'valve');
+
+  await pressByRole('button', 'Show all components');
+
+  expect(getListedNames()).toEqual(['Coupler d110', 'Tee d110']);
+});
+
+test('opens the product and the cached welds of a component offline', async () => {
+  const {setOnline} = await renderComponents();
+  act(() => setOnline(false));
+
+  await pressByRole('button', /Tee d110/);
+
+  expect(
+    await screen.findByText('9501 0732 1103 4085 2180 3377'),
+  ).toBeVisible();
+  expect(screen.getByText('7001')).toBeVisible();
+});

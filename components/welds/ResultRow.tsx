@@ -1,0 +1,43 @@
+import type {ComponentProps, ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {ListRow} from '../ui/ListRow';
+import {Text} from '../ui/Text';
+
+/** In dp at the default font size. */
+const MIN_TWO_COLUMN_WIDTH = 350;
+
+type Props = Omit<ComponentProps<typeof ListRow>, 'trailing'> & {
+  badge: ReactNode;
+  figures: string;
+};
+
+/** A row with its result on the right, or below the text on a small phone or with large text. */
+export function ResultRow({badge, figures, children, ...rowProps}: Props) {
+  const {width, fontScale} = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const result = (
+    <>
+      {badge}
+      <Text variant="detail" color="secondary" align="right">
+        {figures}
+      </Text>
+    </>
+  );
+  return (
+    <ListRow {...rowProps} trailing={hasTwoColumns && result}>
+      {!hasTwoColumns && <View style={styles.result}>{result}</View>}
+      {children}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingVertical: 2,
+  },
+});

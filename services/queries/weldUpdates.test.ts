@@ -1,0 +1,104 @@
+import {InfiniteQueryObserver, QueryObserver} from '@tanstack/react-query';
+
+import type {Page, Pins, Weld} from '../../models/api';
+import {buildWeld, PROJECT_ID} from '../../test/factories';
+import {flushPromises} from '../../test/fakes/manualClock';
+import type {Api} from '../api/Api';
+import {createQueryClient} from './queryClient';
+import {queryKeys} from './queryKeys';
+import {flattenPages, getSummaryQuery, getWeldListQuery} from './welds';
+import {applyWeldUpdate} from './weldUpdates';
+
+const oldWeld = buildWeld({startedAt: '2026-07-01T08:00:00Z'});
+const newWeld = buildWeld({startedAt: '2026-07-01T09:00:00Z'});
+
+async function observeFeed() {
+  const listWelds = jest.fn(
+    async (): Promise<Page<Weld>> => ({items: [oldWeld], nextCursor: null}),
+  );
+  const getSummary = jest.fn(async () => ({days: []}));
+  // These tests reach no other endpoint.
+  const api = {welds: {listWelds, getSummary}} as unknown as Api;
+  const queryClient = createQueryClient();
+  const feedQuery = getWeldListQuery(api, PROJECT_ID);
+  const feed = new InfiniteQueryObserver(queryClient, feedQuery);
+  const summary = new QueryObserver(queryClient, {
+    ...getSummaryQuery(api, PROJECT_ID),
+    staleTime: Infinity,
+  });
+  summary.subscribe(() => undefined);
+  await feed.refetch();
+  await flushPromises();
+  getSummary.mockClear();
+  return {
+    queryClient,
+    feed,
+    listWelds,
+    getSummary,
+    getWelds: () => flattenPages(queryClient.getQueryData(feedQuery.queryKey)),
+  };
+}
+
+test('keeps the objects of the other welds when one is added', async () => {
+  const {queryClient, getWelds} = await observeFeed();
+  const [cachedWeld] = getWelds();
+
+  applyWeldUpdate(queryClient, newWeld);
+
+  expect(getWelds()[1]).toBe(cachedWeld);
+});
+
+test('keeps a weld that arrives while an older response is in flight', async () => {
+  const {queryClient, feed, getWelds} = await observeFeed();
+  const refetch = feed.refetch();
+
+  applyWeldUpdate(queryClient, newWeld);
+  await refetch;
+
+  expect(getWelds()).toEqual([newWeld, oldWeld]);
+});
+
+test('reloads the counts twice for a burst of new welds', async () => {
+  const {queryClient, getSummary} = await observeFeed();
+
+  for (let index = 0; index < 50; index++) {
+    applyWeldUpdate(queryClient, buildWeld());
+  }
+  await flushPromises();
+
+  expect(getSummary).toHaveBeenCalledTimes(2);
+});
+
+test('does not reload the counts for a note', async () => {
+  const {queryClient, getSummary} = await observeFeed();
+
+  applyWeldUpdate(queryClient, {...oldWeld, note: 'Checked on site'});
+  await flushPromises();
+
+  expect(getSummary).not.toHaveBeenCalled();
+});
+
+test('adds one pin for a weld and updates it when the weld is invalidated', () => {
+  const queryClient = createQueryClient();
+  const pinsKey = queryKeys.pins(PROJECT_ID);
+  queryClient.setQueryData<Pins>(pinsKey, {
+    barcodes: [],
+    ids: [],
+    lats: [],
+    lngs: [],
+    accuraciesM: [],
+    outcomes: [],
+    barcodeIndexes: [],
+    withoutPositionCount: 0,
+  });
+
+  applyWeldUpdate(queryClient, newWeld);
+  applyWeldUpdate(queryClient, {...newWeld, status: 'invalid'});
+
+  expect(queryClient.getQueryData(pinsKey)).toMatchObject({
+    ids: [newWeld.id],
+    outcomes: ['invalid'],
+    barcodes: [newWeld.barcode],
+    barcodeIndexes: [0],
+  });
+});
