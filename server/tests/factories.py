@@ -13,9 +13,11 @@ from trenchlog import storage
 from trenchlog.auth.service import create_auth_session
 from trenchlog.components.models import derive_component_id
 from trenchlog.database import get_current_time, open_privileged_session
-from trenchlog.models import Component, Membership, Photo, Project, User, Weld
+from trenchlog.models import Component, Invite, Membership, Photo, Project, User, Weld
 from trenchlog.photos.images import verify_jpeg
 from trenchlog.projects.models import ProjectStatus, Role
+from trenchlog.team.models import InviteRole
+from trenchlog.team.tokens import INVITE_LIFETIME, generate_invite_token, hash_invite_token
 from trenchlog.welds.schemas import WeldInput
 
 COUPLER_BARCODE = "950107321103408521803377"
@@ -86,6 +88,17 @@ def create_project(manager, **overrides):
 def complete_project(project):
     values = {"status": ProjectStatus.COMPLETED, "completed_at": get_current_time()}
     execute_statement(update(Project).filter_by(id=project.id).values(values))
+
+
+def create_invite(project, email=None, token=None, **overrides):
+    values = {
+        "role": InviteRole.WELDER,
+        "token_hash": hash_invite_token(token or generate_invite_token()),
+        "invited_by": project.created_by,
+        "expires_at": get_current_time() + INVITE_LIFETIME,
+        **overrides,
+    }
+    return save_row(Invite(project_id=project.id, email=email or generate_email(), **values))
 
 
 def build_weld_body(project, **overrides):

@@ -1,9 +1,12 @@
 import re
 import secrets
 import socket
+from contextlib import contextmanager
 from email import message_from_bytes, policy
 from ipaddress import IPv4Address
 from uuid import uuid4
+
+from starlette.websockets import WebSocketDisconnect
 
 from tests.factories import build_jpeg
 
@@ -60,3 +63,18 @@ def list_pages(client, account, path, **parameters):
         if page["nextCursor"] is None:
             return pages
         parameters["cursor"] = page["nextCursor"]
+
+
+@contextmanager
+def connect_socket(client, project, access_token):
+    with client.websocket_connect(f"/projects/{project.id}/live") as websocket:
+        websocket.send_json({"accessToken": access_token})
+        yield websocket
+
+
+def receive_close_code(websocket):
+    try:
+        while True:
+            assert websocket.receive_json() == {"type": "heartbeat"}
+    except WebSocketDisconnect as disconnect:
+        return disconnect.code

@@ -1,31 +1,14 @@
 import asyncio
-from contextlib import contextmanager
 
 import pytest
-from starlette.websockets import WebSocketDisconnect
 
 from tests import factories
 from tests.factories import build_weld_body
-from tests.support import post_photo, put_weld
+from tests.support import connect_socket, post_photo, put_weld, receive_close_code
 from trenchlog.config import get_settings
 from trenchlog.live import hub, router
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import ProjectEvent, TeamEvent
-
-
-@contextmanager
-def connect_socket(client, project, access_token):
-    with client.websocket_connect(f"/projects/{project.id}/live") as socket:
-        socket.send_json({"accessToken": access_token})
-        yield socket
-
-
-def receive_close_code(socket):
-    try:
-        while True:
-            assert socket.receive_json() == {"type": "heartbeat"}
-    except WebSocketDisconnect as disconnect:
-        return disconnect.code
 
 
 @pytest.fixture
