@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -27,6 +28,9 @@ export function DeleteAccountScreen() {
   const query = useQuery(getDeletionCheckQuery(api));
   const projects = query.data?.soleManagedProjects ?? [];
   const {successors, chooseSuccessor, request} = useDeletionRequest(projects);
+  const namesWithoutSuccessor = projects
+    .filter(({id}) => successors[id] === undefined)
+    .map(({name}) => name);
   const hasUnsentWork = useUnsentWork().itemCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const header = <Header title={t('deletion.title')} />;
@@ -92,7 +96,18 @@ export function DeleteAccountScreen() {
             setIsConfirming(false);
             request.reset();
           }}
-        />
+        >
+          {namesWithoutSuccessor.length > 0 && (
+            <Notice
+              tone="warning"
+              icon={Archive}
+              title={t('deletion.noSuccessorFor', {
+                projects: namesWithoutSuccessor.join(', '),
+              })}
+              message={t('deletion.withoutSuccessor')}
+            />
+          )}
+        </Dialog>
       )}
     </Screen>
   );

@@ -101,6 +101,16 @@ describe('deletion', () => {
     expect(screen.getByText(/project is marked completed/)).toBeOnTheScreen();
   });
 
+  test('names the projects without a successor in the confirmation', async () => {
+    await renderScreen(<DeleteAccountScreen />);
+
+    await pressButton('Request deletion');
+
+    expect(
+      screen.getByText('No successor for Bypass Road North'),
+    ).toBeOnTheScreen();
+  });
+
   test('makes the chosen successor a manager', async () => {
     const environment = await createTestEnvironment();
     const successor = addMember(environment, 'welder');

@@ -71,12 +71,14 @@ function ProjectList({status}: Props) {
           </>
         }
         ListFooterComponent={
-          <ListTotals
-            parts={[
-              t(`projects.${status}Count`, {count: projects.length}),
-              t('common.weldCount', {count: weldCount}),
-            ]}
-          />
+          projects.length === 0 ? null : (
+            <ListTotals
+              parts={[
+                t(`projects.${status}Count`, {count: projects.length}),
+                t('common.weldCount', {count: weldCount}),
+              ]}
+            />
+          )
         }
       />
       {status === 'active' && canCreateProjects && (

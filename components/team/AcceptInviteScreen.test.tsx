@@ -45,6 +45,16 @@ test('opens the project after accepting from a link', async () => {
   expect(await screen.findByRole('tab', {name: 'Team'})).toBeOnTheScreen();
 });
 
+test('opens a link that arrives while the app is running', async () => {
+  const {environment, url} = await createInvitedUser();
+  await renderApp(environment);
+  await screen.findByRole('tab', {name: 'Active'});
+
+  emitUrl(url);
+
+  expect(await findInviteHeading()).toBeOnTheScreen();
+});
+
 test('lists the project after accepting from Projects', async () => {
   const {environment} = await createInvitedUser();
   await renderApp(environment);

@@ -10,11 +10,12 @@ export const deletion = {
     'Ihre Schweißungen und deren Fotos gehören zur Baudokumentation. Sie bleiben erhalten, mit „Ehemaliges Mitglied“ statt Ihres Namens.',
   graceTitle: 'Sie haben {{days}} Tage Bedenkzeit',
   graceMessage:
-    'Sie werden jetzt auf allen Geräten abgemeldet. Zum Widerrufen melden Sie sich wieder an und wählen „Konto behalten“.',
+    'Der Antrag meldet Sie auf allen Geräten ab. Zum Widerrufen melden Sie sich wieder an und wählen „Konto behalten“.',
   chooseSuccessor: 'Sie leiten dieses Projekt allein. Wer übernimmt?',
   noCandidates:
     'Sie leiten dieses Projekt allein, und kein Mitglied kann übernehmen.',
   successorOf: 'Nachfolge für {{project}}',
+  noSuccessorFor: 'Keine Nachfolge für {{projects}}',
   withSuccessor: '{{name}} erhält die Projektleitung, sobald Sie bestätigen.',
   withoutSuccessor:
     'Ohne weitere Projektleitung wird das Projekt bei der Löschung abgeschlossen, und niemand kann es wieder öffnen. Die Mitglieder können es weiter lesen und exportieren.',

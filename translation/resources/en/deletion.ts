@@ -10,10 +10,11 @@ export const deletion = {
     'Your welds and their photos are part of the construction record. They stay, with “Former member” as their author.',
   graceTitle: 'You have {{days}} days to change your mind',
   graceMessage:
-    'You are signed out on all devices now. To cancel, sign in again and choose “Keep my account”.',
+    'The request signs you out on all devices. To cancel, sign in again and choose “Keep my account”.',
   chooseSuccessor: 'You are its only manager. Who takes over?',
   noCandidates: 'You are its only manager, and no member can take over.',
   successorOf: 'Successor for {{project}}',
+  noSuccessorFor: 'No successor for {{projects}}',
   withSuccessor: '{{name}} becomes a manager as soon as you confirm.',
   withoutSuccessor:
     'Without another manager, the project is marked completed when your data is erased, and nobody can reopen it. Its members can still read and export it.',
@@ -26,7 +27,7 @@ export const deletion = {
   submit: 'Request deletion',
   confirmTitle: 'Delete your data?',
   confirmMessage:
-    'You are signed out now, and your profile is erased after {{days}} days. Your welds stay as “Former member”.',
+    'You will be signed out, and your profile will be erased after {{days}} days. Your welds stay as “Former member”.',
   confirm: 'Delete my data',
   requestedTitle: 'Deletion requested',
   requestedMessage:
