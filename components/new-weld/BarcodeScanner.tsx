@@ -78,6 +78,7 @@ const useStyles = createStyles(({colors}) => ({
     width: '70%',
     maxWidth: 420,
     height: 132,
+    maxHeight: '80%',
     borderWidth: 3,
     borderColor: colors.onSolid,
     borderRadius: 16,

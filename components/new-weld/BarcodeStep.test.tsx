@@ -121,6 +121,21 @@ it('warns about a repeat from the cached project after an offline restart', asyn
   expect(screen.queryByRole('button', {name: 'Next: weld'})).toBeNull();
 });
 
+it('gives no distance from a rough position', async () => {
+  const page = await openPairedProject({
+    welds: [
+      buildWeld({...coupler, lat: DEFAULT_FIX.lat, lng: DEFAULT_FIX.lng}),
+    ],
+  });
+  await page.advanceToBarcode();
+  await page.typeBarcode(coupler.barcode);
+
+  await page.runAction(() => page.device.location.emitFix({accuracyM: 2000}));
+
+  expect(screen.getByText('1 OK weld with this barcode')).toBeOnTheScreen();
+  expect(screen.queryByText(/m away/)).toBeNull();
+});
+
 it('calls a queued weld at the same position a probable repeat', async () => {
   const page = await openPairedProject();
   await page.runAction(() => page.setOnline(false));

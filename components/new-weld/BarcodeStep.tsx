@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {isFittingCode} from '../../models/barcode';
 import {PAGE_MARGIN} from '../../stylesheets/tokens';
@@ -26,6 +26,10 @@ import {TraceabilityRow} from './TraceabilityRow';
 import {useLabelCapture} from './useLabelCapture';
 import {useRepeatWarning} from './useRepeatWarning';
 
+const SCANNER_HEIGHT_SHARE = 0.36;
+/** After a read, the camera only looks for a second label and leaves room for warnings. */
+const REDUCED_SCANNER_HEIGHT_SHARE = 0.2;
+
 export function BarcodeStep({
   draft,
   isSubviewOpen,
@@ -33,6 +37,7 @@ export function BarcodeStep({
   onBack,
 }: StepProps) {
   const {t} = useTranslation();
+  const {height: windowHeight} = useWindowDimensions();
   const draftService = useUserServices().draft;
   const {isRescanning, startRescan, captureScan, captureCode} =
     useLabelCapture();
@@ -86,7 +91,13 @@ export function BarcodeStep({
             onScan={captureScan}
             hasRead={code !== undefined}
             deniedMessage={t('wizard.camera.deniedBeforeWeld')}
-            style={code === undefined ? styles.scanner : styles.reducedScanner}
+            style={{
+              height:
+                windowHeight *
+                (code === undefined
+                  ? SCANNER_HEIGHT_SHARE
+                  : REDUCED_SCANNER_HEIGHT_SHARE),
+            }}
           />
         )}
         <View style={styles.content}>
@@ -165,8 +176,6 @@ function ReadCode({code}: {code: string}) {
 }
 
 const styles = StyleSheet.create({
-  scanner: {height: 300},
-  reducedScanner: {height: 172},
   content: {gap: 12, padding: PAGE_MARGIN},
   readCode: {gap: 10},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},

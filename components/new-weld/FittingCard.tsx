@@ -22,8 +22,8 @@ export function FittingCard({barcode, children}: Props) {
   const details = [
     manufacturerCode !== null &&
       t('wizard.barcode.manufacturer', {code: manufacturerCode}),
-    voltageV !== null && `${voltageV} V`,
-    fusionTimeS !== null && `${fusionTimeS} s`,
+    voltageV !== null && `${voltageV}\u00a0V`,
+    fusionTimeS !== null && `${fusionTimeS}\u00a0s`,
   ].filter(Boolean);
 
   return (

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -42,7 +41,6 @@ export function ReviewStep({
           )}
           <StepFooter
             onBack={onBack}
-            icon={Check}
             label={t('wizard.review.save')}
             isBusy={status === 'saving'}
             onPress={saveWeld}

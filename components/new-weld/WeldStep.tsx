@@ -30,12 +30,24 @@ export function WeldStep({
   const unitState = useStore(useServices().unit.store);
   const connected = getConnectedUnit(unitState);
   const phase = getWeldPhase(draft, connected);
+  const needsChoice =
+    phase === 'counterReset' ||
+    phase === 'recordMissing' ||
+    (phase === 'waiting' && draft.baseline?.wasWelding);
 
   if (isSubviewOpen && !draft.record) {
     return <RecordPicker onBack={onBack} />;
   }
   return (
-    <Screen footer={<WeldFooter phase={phase} onBack={onBack} />}>
+    <Screen
+      footer={
+        <WeldFooter
+          phase={phase}
+          onBack={onBack}
+          onChooseRecord={needsChoice ? () => setSubviewOpen(true) : undefined}
+        />
+      }
+    >
       <ScrollContent>
         {draft.record ? (
           <>
@@ -57,7 +69,7 @@ export function WeldStep({
               }
             />
             <WeldStatusLines draft={draft} />
-            {connected && phase !== 'welding' && (
+            {connected && phase !== 'welding' && !needsChoice && (
               <Button
                 variant="secondary"
                 icon={ListChecks}
@@ -72,11 +84,27 @@ export function WeldStep({
   );
 }
 
-function WeldFooter({phase, onBack}: {phase: WeldPhase; onBack: () => void}) {
+type FooterProps = {
+  phase: WeldPhase;
+  onBack: () => void;
+  /** Given when choosing a record is the likely way forward. */
+  onChooseRecord?: () => void;
+};
+
+function WeldFooter({phase, onBack, onChooseRecord}: FooterProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const draftService = useUserServices().draft;
-  if (phase === 'disconnected') {
+  if (onChooseRecord) {
+    return (
+      <StepFooter
+        onBack={onBack}
+        label={t('wizard.records.open')}
+        onPress={onChooseRecord}
+      />
+    );
+  }
+  if (phase === 'disconnected' || phase === 'otherUnit') {
     return (
       <StepFooter
         onBack={onBack}

@@ -66,6 +66,18 @@ describe('weld step', () => {
     },
   );
 
+  it('explains a counter reset and offers the unit’s records', async () => {
+    const {advanceToWeld, runAction, unit} = await openPairedProject();
+    await advanceToWeld();
+
+    await runAction(() => unit.resetCounter());
+
+    expect(screen.getByText(/weld counter was reset/)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: 'Use a record from the unit'}),
+    ).toBeEnabled();
+  });
+
   it('saves a confirmed record of the unit as selected', async () => {
     const page = await openPairedProject();
     await page.runAction(() => page.unit.finishWeld());

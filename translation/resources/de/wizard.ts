@@ -1,6 +1,6 @@
 export const wizard = {
   newWeld: 'Neue Schweißung',
-  stepTitle: 'Schritt {{number}} von {{total}} · {{name}}',
+  stepTitle: '{{number}} von {{total}} · {{name}}',
   steps: {
     prepare: 'Vorbereiten',
     barcode: 'Barcode',
@@ -123,7 +123,7 @@ export const wizard = {
     readingHint: 'Bleiben Sie beim Gerät.',
     disconnected: 'Kein Gerät verbunden',
     disconnectedHint: 'Verbinden Sie es vor dem Schweißen.',
-    reconnecting: 'Neu verbinden',
+    reconnecting: 'Wird neu verbunden',
     reconnectingHint: 'Das Gerät behält das Protokoll so lange.',
     needsRecord: 'Protokoll auswählen',
     needsRecordHint: 'Oder auf eine neue Schweißung warten.',
