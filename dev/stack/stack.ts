@@ -1,6 +1,5 @@
 import {spawnSync} from 'node:child_process';
 import {once} from 'node:events';
-import {existsSync} from 'node:fs';
 import {createServer} from 'node:net';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
@@ -9,7 +8,6 @@ import concurrently from 'concurrently';
 
 import {ROOT_DIRECTORY, type StackConfig} from './stackConfig';
 
-export const PYTHON = 'server/.venv/bin/python';
 const POLL_INTERVAL_MS = 250;
 
 export const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel warn';
@@ -17,6 +15,22 @@ export const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel warn';
 function exitWithError(message: string): never {
   console.error(message);
   process.exit(1);
+}
+
+/** Poetry installs into an activated environment if there is one, else server/.venv. */
+function findPythonDirectory(): string {
+  const cwd = path.join(ROOT_DIRECTORY, 'server');
+  const {status, stdout} = spawnSync(
+    'poetry',
+    ['env', 'info', '--executable'],
+    {cwd, encoding: 'utf8'},
+  );
+  if (status !== 0) {
+    exitWithError(
+      "The server's packages are missing. With Poetry 2, run: poetry -C server install",
+    );
+  }
+  return path.dirname(path.resolve(cwd, stdout.trim()));
 }
 
 async function isPortAvailable(port: number): Promise<boolean> {
@@ -35,6 +49,7 @@ export function createStack(config: StackConfig, secretKey: string) {
   const {ports, dataDirectory, variablePrefix} = config;
   const env = {
     ...process.env,
+    PATH: [findPythonDirectory(), process.env.PATH].join(path.delimiter),
     PORT: String(ports.preview),
     API_PORT: String(ports.api),
     MAILBOX_PORT: String(ports.mailbox),
@@ -51,12 +66,7 @@ export function createStack(config: StackConfig, secretKey: string) {
     SMTP_PASSWORD: '',
   };
 
-  async function checkPrerequisites() {
-    if (!existsSync(path.join(ROOT_DIRECTORY, PYTHON))) {
-      exitWithError(
-        "The server's packages are missing. Run: poetry -C server install",
-      );
-    }
+  async function checkPorts() {
     for (const port of Object.values(ports)) {
       if (!(await isPortAvailable(port))) {
         exitWithError(
@@ -83,18 +93,19 @@ export function createStack(config: StackConfig, secretKey: string) {
   function prepareDatabase({dropExisting}: {dropExisting: boolean}) {
     const options = dropExisting ? '--drop-existing' : '';
     runCommand(
-      `${PYTHON} dev/stack/prepare_services.py ${options}`,
+      `python dev/stack/prepare_services.py ${options}`,
       `The addresses are ${variablePrefix}DATABASE_URL and ${variablePrefix}REDIS_URL. "npm run demo" needs neither service.`,
     );
-    runCommand(`${PYTHON} -m trenchlog migrate`, 'The migration failed.');
+    runCommand('python -m trenchlog migrate', 'The migration failed.');
   }
 
   /** Runs until one process ends or a signal arrives, then stops all of them. */
   function startProcesses(previewCommand: string) {
     const commands = {
-      api: `${PYTHON} -m trenchlog serve --port ${ports.api}`,
-      worker: `${PYTHON} -m celery --quiet --app trenchlog.worker worker --beat --concurrency 2`,
-      mail: `${PYTHON} dev/stack/mail_sink.py`,
+      api: `python -m trenchlog serve --port ${ports.api}`,
+      worker:
+        'python -m celery --quiet --app trenchlog.worker worker --beat --concurrency 2',
+      mail: 'python dev/stack/mail_sink.py',
       preview: previewCommand,
     };
     const {result} = concurrently(
@@ -132,7 +143,7 @@ export function createStack(config: StackConfig, secretKey: string) {
   }
 
   return {
-    checkPrerequisites,
+    checkPorts,
     runCommand,
     prepareDatabase,
     startProcesses,

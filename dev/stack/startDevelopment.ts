@@ -6,7 +6,7 @@ import {SAMPLE_ACCOUNTS} from '../samples/accounts';
 import {renderPhotoJpeg} from '../samples/photoJpeg';
 import {createSampleProjects} from '../samples/projects';
 import {PHOTO_VARIANT_COUNT} from '../samples/welds';
-import {createStack, PYTHON, VITE_OPTIONS} from './stack';
+import {createStack, VITE_OPTIONS} from './stack';
 import {developmentConfig} from './stackConfig';
 
 /** The key is stored so that sessions survive a restart. */
@@ -35,10 +35,10 @@ async function createSamplesJson(): Promise<string> {
 async function startDevelopment() {
   const {dataDirectory, previewUrl} = developmentConfig;
   const stack = createStack(developmentConfig, loadSecretKey(dataDirectory));
-  await stack.checkPrerequisites();
+  await stack.checkPorts();
   stack.prepareDatabase({dropExisting: false});
   stack.runCommand(
-    `${PYTHON} dev/stack/seed.py`,
+    'python dev/stack/seed.py',
     'Storing the sample data failed.',
     await createSamplesJson(),
   );

@@ -9,7 +9,7 @@ async function startE2e() {
   const {dataDirectory} = e2eConfig;
   // Rate-limit counters are keyed by the secret, so a new one starts them at zero.
   const stack = createStack(e2eConfig, randomBytes(32).toString('hex'));
-  await stack.checkPrerequisites();
+  await stack.checkPorts();
   stack.prepareDatabase({dropExisting: true});
   rmSync(dataDirectory, {recursive: true, force: true});
 
