@@ -1,9 +1,11 @@
+import ssl
 import sys
 
 import pytest
+from celery import Celery
 from pydantic import ValidationError
 
-from trenchlog import cli
+from trenchlog import cli, worker
 from trenchlog.config import Settings, SmtpSecurity
 
 
@@ -17,6 +19,8 @@ from trenchlog.config import Settings, SmtpSecurity
         ("PUBLIC_URL", "http://localhost.example.com"),
         ("PUBLIC_URL", "http://192.168.1.20:8000"),
         ("SMTP_HOST", "smtp.example.com"),
+        ("STORAGE_DIRECTORY", "storage"),
+        ("REDIS_URL", "unix:///run/redis.sock"),
     ],
 )
 def test_server_does_not_start_with_an_unsafe_setting(monkeypatch, name, value):
@@ -47,3 +51,12 @@ def test_smtp_requires_starttls_by_default(monkeypatch):
     monkeypatch.delenv("SMTP_SECURITY")
 
     assert Settings().smtp_security is SmtpSecurity.STARTTLS
+
+
+def test_worker_verifies_the_certificate_of_a_tls_broker(monkeypatch):
+    monkeypatch.setenv("REDIS_URL", "rediss://redis.example.com")
+    monkeypatch.setattr(worker, "get_settings", Settings)
+    celery_app = Celery(set_as_current=False)
+    celery_app.add_defaults(worker.build_broker_settings)
+
+    assert celery_app.connection_for_write().ssl["ssl_cert_reqs"] == ssl.CERT_REQUIRED

@@ -11,6 +11,8 @@ from trenchlog.migrate import upgrade_database
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
 GRACEFUL_SHUTDOWN_TIMEOUT_S = 10
+# On a busy machine a process needs more than uvicorn's 5 s to start, and would be killed.
+HEALTH_CHECK_TIMEOUT_S = 60
 
 LOG_CONFIG = {
     "version": 1,
@@ -49,6 +51,7 @@ def serve_api(host: str, port: int, worker_count: int) -> None:
         # Events are small, and compression would be repeated for every listener.
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_TIMEOUT_S,
+        timeout_worker_healthcheck=HEALTH_CHECK_TIMEOUT_S,
     )
 
 

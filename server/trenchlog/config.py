@@ -34,7 +34,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
-    redis_url: str = Field(pattern=r"^(rediss?|unix)://", repr=False)
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     secret_key: SecretStr
     public_url: HttpUrl
     storage_directory: Path
@@ -63,6 +63,14 @@ class Settings(DatabaseSettings):
         if public_url.scheme != "https" and not is_loopback(public_url.host or ""):
             raise ValueError("PUBLIC_URL must use https unless its host is a loopback address")
         return public_url
+
+    @field_validator("storage_directory")
+    @classmethod
+    def require_absolute_path(cls, storage_directory: Path) -> Path:
+        """The API and the worker can have different working directories."""
+        if not storage_directory.is_absolute():
+            raise ValueError("STORAGE_DIRECTORY must be an absolute path")
+        return storage_directory
 
     @model_validator(mode="after")
     def require_smtp_encryption(self) -> Self:

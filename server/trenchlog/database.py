@@ -1,9 +1,11 @@
+import time
 from datetime import UTC, datetime
 from enum import StrEnum
 from functools import cache
 from typing import Any, ClassVar
 from uuid import UUID
 
+import psycopg
 from sqlalchemy import (
     CheckConstraint,
     Connection,
@@ -18,12 +20,15 @@ from sqlalchemy import (
     make_url,
     text,
 )
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from trenchlog.config import get_settings
 from trenchlog.errors import ApiError, ErrorCode
 
 CONNECT_TIMEOUT_S = 5
+PING_INTERVAL_S = 0.5
 
 # PostgreSQL checks table privileges before it evaluates set_config, so the same round trip can
 # still read auth_sessions, which the restricted role cannot.
@@ -67,13 +72,25 @@ def get_current_time() -> datetime:
     return datetime.now(UTC)
 
 
+def ping_connection(connection: psycopg.Connection, entry: ConnectionPoolEntry, _: object) -> None:
+    """Replace a broken connection like `pool_pre_ping`, without its round trip per request."""
+    now = time.monotonic()
+    if now - entry.info.setdefault("ping_time", now) >= PING_INTERVAL_S:
+        entry.info["ping_time"] = now
+        try:
+            connection.autocommit = True
+            connection.execute("", prepare=False)
+            connection.autocommit = False
+        except psycopg.OperationalError as error:
+            raise InvalidatePoolError from error
+
+
 def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
         # A request can hold a restricted and a privileged session at the same time.
         max_overflow=pool_size,
-        pool_pre_ping=True,
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_S,
@@ -81,6 +98,8 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
             "options": "-c TimeZone=UTC -c jit=off",
         },
     )
+    event.listen(engine, "checkout", ping_connection)
+    return engine
 
 
 @cache

@@ -1,5 +1,7 @@
 """The Celery application. Run it with `celery --app trenchlog.worker worker --beat`."""
 
+import ssl
+
 from celery import Celery
 from celery.schedules import crontab
 
@@ -17,9 +19,20 @@ BEAT_SCHEDULE = {
 
 TASK_TIME_LIMIT_S = 20 * 60
 
+
+def build_broker_settings() -> dict[str, object]:
+    redis_url = get_settings().redis_url
+    # Without these options, Celery accepts any certificate from a rediss:// broker.
+    tls_options = {"ssl_cert_reqs": ssl.CERT_REQUIRED, "ssl_check_hostname": True}
+    return {
+        "broker_url": redis_url,
+        "broker_use_ssl": tls_options if redis_url.startswith("rediss://") else False,
+    }
+
+
 celery_app = Celery("trenchlog", include=TASK_MODULES)
 # Read on first use, so that importing this module needs no environment.
-celery_app.add_defaults(lambda: {"broker_url": get_settings().redis_url})
+celery_app.add_defaults(build_broker_settings)
 celery_app.conf.update(
     beat_schedule=BEAT_SCHEDULE,
     # Crontab entries need no record of their last run, so beat writes no state file.

@@ -2,6 +2,7 @@ from pathlib import Path
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Form
+from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
 from trenchlog.dependencies import UserSession, WeldId
@@ -29,13 +30,14 @@ def build_image_response(path: Path) -> FileResponse:
     max_body_size=MAX_UPLOAD_BYTES,
     form_limits={"max_files": 1, "max_fields": 10},
 )
-def save_photo(
+async def save_photo(
     session: UserSession,
     weld_id: WeldId,
     upload: Annotated[PhotoUpload, Form(media_type="multipart/form-data")],
 ) -> Photo:
     """Store a photo under its device-generated id. An identical repeat returns the stored photo."""
-    return service.save_photo(session, weld_id, upload, upload.file.file.read())
+    # A synchronous route would switch threads a second time, to validate its response.
+    return await run_in_threadpool(service.save_photo, session, weld_id, upload)
 
 
 @router.get(ORIGINAL_PATH, response_class=FileResponse, responses=JPEG_RESPONSE)

@@ -3,7 +3,7 @@ from pathlib import Path
 from uuid import UUID
 
 from psycopg.errors import CheckViolation
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
@@ -25,6 +25,7 @@ THUMBNAIL_EDGE_PX = 480
 SELECT_UPLOAD_TARGET = select(
     Weld.project_id,
     Weld.welder_id,
+    Weld.project_id.in_(select(func.list_weldable_project_ids())).label("can_record_welds"),
     (Weld.received_photo_count < Weld.photo_count).label("is_photo_missing"),
 ).where(Weld.id == bindparam("weld_id"))
 INSERT_PHOTO = insert(Photo).on_conflict_do_nothing().execution_options(preserve_rowcount=True)
@@ -49,19 +50,19 @@ def confirm_repeated_upload(stored: Photo | None, weld_id: UUID, digest: str) ->
 
 
 def save_photo(
-    session: RestrictedSession, weld_id: UUID, upload: schemas.PhotoUpload, content: bytes
+    session: RestrictedSession, weld_id: UUID, upload: schemas.PhotoUpload
 ) -> schemas.Photo:
     target = session.connection().execute(SELECT_UPLOAD_TARGET, {"weld_id": weld_id}).one_or_none()
     if target is None:
         raise ApiError(ErrorCode.NOT_A_MEMBER)
     if target.welder_id != session.user_id:
         raise ApiError(ErrorCode.NOT_WELD_AUTHOR)
-    access = require_member(session, target.project_id)
+    content = upload.file.file.read()
     digest = sha256(content).hexdigest()
-    if not (access.can_record_welds and target.is_photo_missing):
+    if not (target.can_record_welds and target.is_photo_missing):
         if stored := session.get(Photo, upload.id):
             return confirm_repeated_upload(stored, weld_id, digest)
-        require_weld_permission(access)
+        require_weld_permission(require_member(session, target.project_id))
         raise ApiError(ErrorCode.PHOTO_LIMIT_REACHED)
 
     width, height = verify_jpeg(content)

@@ -8,12 +8,10 @@ from sqlalchemy import bindparam, select
 from trenchlog.database import RestrictedSession
 from trenchlog.errors import ApiError, ErrorCode
 from trenchlog.projects.models import Membership, Project, ProjectStatus, Role
-from trenchlog.users.models import User
 
 SELECT_ACCESS = (
-    select(Membership.role, Project.status, Project.time_zone, User.display_name)
+    select(Membership.role, Project.status, Project.time_zone)
     .join_from(Membership, Project)
-    .join(User, User.id == Membership.user_id)
     .where(
         Membership.project_id == bindparam("project_id"),
         Membership.user_id == bindparam("user_id"),
@@ -26,11 +24,6 @@ class ProjectAccess:
     role: Role
     status: ProjectStatus
     time_zone: str
-    user_name: str | None
-
-    @property
-    def can_record_welds(self) -> bool:
-        return self.role is not Role.VIEWER and self.status is ProjectStatus.ACTIVE
 
 
 def require_member(session: RestrictedSession, project_id: UUID) -> ProjectAccess:

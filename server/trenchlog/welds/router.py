@@ -1,6 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
+from fastapi.concurrency import run_in_threadpool
 
 from trenchlog.dependencies import ProjectId, UserSession, WeldId
 from trenchlog.welds import pins, queries, review, upload
@@ -19,9 +20,10 @@ router = APIRouter(tags=["welds"])
 
 
 @router.put("/welds/{weldId}")
-def save_weld(session: UserSession, weld_id: WeldId, body: WeldInput) -> Weld:
+async def save_weld(session: UserSession, weld_id: WeldId, body: WeldInput) -> Weld:
     """Store a weld under its device-generated id. An identical repeat returns the stored weld."""
-    return upload.save_weld(session, weld_id, body)
+    # A synchronous route would switch threads a second time, to validate its response.
+    return await run_in_threadpool(upload.save_weld, session, weld_id, body)
 
 
 @router.get("/welds/{weldId}")

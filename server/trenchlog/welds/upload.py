@@ -1,14 +1,17 @@
 from uuid import UUID
 
+from psycopg.errors import InsufficientPrivilege
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import ProgrammingError
 
 from trenchlog.components.models import Component, derive_component_id
 from trenchlog.database import RestrictedSession, get_current_time
 from trenchlog.errors import ApiError, ErrorCode
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import WeldEvent
-from trenchlog.projects.access import ProjectAccess, require_member, require_weld_permission
+from trenchlog.projects.access import require_member, require_weld_permission
+from trenchlog.users.models import User
 from trenchlog.welds import schemas
 from trenchlog.welds.models import Weld, WeldStatus
 from trenchlog.welds.queries import find_weld
@@ -30,14 +33,39 @@ INSERT_WELD = (
     .values(PARAMETERS)
     .on_conflict_do_nothing()
     .add_cte(INSERT_COMPONENT.cte("new_component"))
-    .execution_options(preserve_rowcount=True)
+    .returning(select(User.display_name).where(User.id == PARAMETERS["welder_id"]).label("name"))
 )
 
 
-def insert_weld(session: RestrictedSession, weld: schemas.Weld) -> bool:
-    """Return False if the weld's id or its unit record is already stored."""
-    parameters = {f"new_{name}": getattr(weld, name) for name in WELD_COLUMNS}
-    return session.connection().execute(INSERT_WELD, parameters).rowcount == 1
+def insert_weld(
+    session: RestrictedSession, weld_id: UUID, body: schemas.WeldInput
+) -> schemas.Weld | None:
+    """Return None if the policies refuse the weld, or its id or unit record is already stored."""
+    values = dict(
+        body,
+        id=weld_id,
+        component_id=derive_component_id(body.project_id, body.barcode),
+        welder_id=session.user_id,
+        created_at=get_current_time(),
+    )
+    parameters = {f"new_{name}": value for name, value in values.items()}
+    try:
+        welder = session.connection().execute(INSERT_WELD, parameters).one_or_none()
+    except ProgrammingError as error:
+        if not isinstance(error.orig, InsufficientPrivilege):
+            raise
+        session.rollback()
+        return None
+    if welder is None:
+        return None
+    return schemas.Weld(
+        **values,
+        welder_name=welder.name,
+        status=WeldStatus.VALID,
+        invalid_reason=None,
+        note=None,
+        received_photo_count=0,
+    )
 
 
 def is_unit_record_stored(session: RestrictedSession, body: schemas.WeldInput) -> bool:
@@ -51,9 +79,10 @@ def is_unit_record_stored(session: RestrictedSession, body: schemas.WeldInput) -
 
 
 def resolve_repeated_upload(
-    session: RestrictedSession, access: ProjectAccess, weld_id: UUID, body: schemas.WeldInput
+    session: RestrictedSession, weld_id: UUID, body: schemas.WeldInput
 ) -> schemas.Weld:
     """Return the stored weld if the upload repeats it exactly; otherwise raise the cause."""
+    access = require_member(session, body.project_id)
     stored = find_weld(session, weld_id)
     if stored is None:
         require_weld_permission(access)
@@ -68,21 +97,10 @@ def resolve_repeated_upload(
 
 
 def save_weld(session: RestrictedSession, weld_id: UUID, body: schemas.WeldInput) -> schemas.Weld:
-    access = require_member(session, body.project_id)
-    weld = schemas.Weld(
-        **dict(body),
-        id=weld_id,
-        component_id=derive_component_id(body.project_id, body.barcode),
-        welder_id=session.user_id,
-        welder_name=access.user_name,
-        status=WeldStatus.VALID,
-        invalid_reason=None,
-        note=None,
-        received_photo_count=0,
-        created_at=get_current_time(),
-    )
-    if not (access.can_record_welds and insert_weld(session, weld)):
-        return resolve_repeated_upload(session, access, weld_id, body)
+    # The policies authorize the insert, so a new weld needs no separate access query.
+    weld = insert_weld(session, weld_id, body)
+    if weld is None:
+        return resolve_repeated_upload(session, weld_id, body)
     session.commit()
     publish_event(weld.project_id, WeldEvent(weld=weld))
     return weld
