@@ -1,11 +1,22 @@
-from collections import Counter
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping
 from datetime import datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Date, Row, cast, func, select
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Date,
+    Row,
+    Text,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+    union_all,
+)
 
 from trenchlog.database import RestrictedSession, get_current_time
 from trenchlog.projects.access import require_member
@@ -18,6 +29,36 @@ SUMMARY_DAY_COUNT = 7
 
 OK_COUNT = count_outcome(OutcomeFilter.OK).label("ok_count")
 FAILED_COUNT = count_outcome(OutcomeFilter.FAILED).label("failed_count")
+
+DIMENSIONS = (Weld.welder_id, Weld.component_type, Weld.diameter_mm, Weld.unit_serial)
+MEASURES = (
+    func.count().label("weld_count"),
+    OK_COUNT,
+    FAILED_COUNT,
+    count_outcome(OutcomeFilter.INVALID).label("invalid_count"),
+    func.sum(Weld.duration_s).label("duration_s"),
+)
+# A site has fewer combinations than welds, so one scan of the welds serves every dimension.
+COMBINATIONS = (
+    select(*DIMENSIONS, *MEASURES)
+    .where(Weld.project_id == bindparam("project_id"))
+    .group_by(*DIMENSIONS)
+    .cte("combinations")
+)
+SUMS = [
+    cast(func.sum(COMBINATIONS.c[measure.name]), BigInteger).label(measure.name)
+    for measure in MEASURES
+]
+SELECT_GROUPS = union_all(
+    *(
+        select(
+            literal(column.key).label("dimension"),
+            cast(COMBINATIONS.c[column.key], Text).label("key"),
+            *SUMS,
+        ).group_by(COMBINATIONS.c[column.key])
+        for column in DIMENSIONS
+    )
+)
 
 
 def count_by_day(
@@ -41,54 +82,39 @@ def get_summary(session: RestrictedSession, project_id: UUID) -> ProjectSummary:
     return ProjectSummary(days=list(days.values()))
 
 
-def sum_groups(
-    rows: Sequence[Row[*tuple[Any, ...]]], column_name: str, labels: Mapping[Any, str | None]
+def build_groups(
+    rows: Iterable[Row[*tuple[Any, ...]]], dimension: str, labels: Mapping[str, str | None]
 ) -> list[StatisticsGroup]:
-    """Sum `rows` by one of their grouping columns, largest group first."""
-    weld_counts: Counter[object] = Counter()
-    failed_counts: Counter[object] = Counter()
-    for row in rows:
-        key = getattr(row, column_name)
-        weld_counts[key] += row.weld_count
-        failed_counts[key] += row.failed_count
+    """Return the groups of one dimension, largest first."""
     groups = [
         StatisticsGroup(
-            key=None if key is None else str(key),
-            label=labels.get(key),
-            weld_count=weld_count,
-            failed_count=failed_counts[key],
+            key=row.key,
+            label=labels.get(row.key),
+            weld_count=row.weld_count,
+            failed_count=row.failed_count,
         )
-        for key, weld_count in weld_counts.items()
+        for row in rows
+        if row.dimension == dimension
     ]
     return sorted(groups, key=lambda group: (-group.weld_count, group.key or ""))
 
 
 def get_statistics(session: RestrictedSession, project_id: UUID) -> Statistics:
     time_zone = require_member(session, project_id).time_zone
-    # A site has few combinations of these columns, so one scan serves all four groupings.
-    dimensions = (Weld.welder_id, Weld.component_type, Weld.diameter_mm, Weld.unit_serial)
-    rows: Sequence[Row[*tuple[Any, ...]]] = session.execute(
-        select(
-            *dimensions,
-            func.count().label("weld_count"),
-            OK_COUNT,
-            FAILED_COUNT,
-            count_outcome(OutcomeFilter.INVALID).label("invalid_count"),
-            func.sum(Weld.duration_s).label("duration_s"),
-        )
-        .where(Weld.project_id == project_id)
-        .group_by(*dimensions)
-    ).all()
-    welders = session.scalars(select(User).where(User.id.in_({row.welder_id for row in rows})))
+    rows = session.execute(SELECT_GROUPS, {"project_id": project_id}).all()
+    welder_rows = [row for row in rows if row.dimension == "welder_id"]
+    welders = session.scalars(select(User).where(User.id.in_(UUID(row.key) for row in welder_rows)))
     return Statistics(
-        weld_count=sum(row.weld_count for row in rows),
-        ok_count=sum(row.ok_count for row in rows),
-        failed_count=sum(row.failed_count for row in rows),
-        invalid_count=sum(row.invalid_count for row in rows),
-        total_duration_s=sum(row.duration_s for row in rows),
-        by_welder=sum_groups(rows, "welder_id", {user.id: user.display_name for user in welders}),
-        by_type=sum_groups(rows, "component_type", {}),
-        by_diameter=sum_groups(rows, "diameter_mm", {}),
-        by_unit=sum_groups(rows, "unit_serial", {}),
+        weld_count=sum(row.weld_count for row in welder_rows),
+        ok_count=sum(row.ok_count for row in welder_rows),
+        failed_count=sum(row.failed_count for row in welder_rows),
+        invalid_count=sum(row.invalid_count for row in welder_rows),
+        total_duration_s=sum(row.duration_s for row in welder_rows),
+        by_welder=build_groups(
+            rows, "welder_id", {str(user.id): user.display_name for user in welders}
+        ),
+        by_type=build_groups(rows, "component_type", {}),
+        by_diameter=build_groups(rows, "diameter_mm", {}),
+        by_unit=build_groups(rows, "unit_serial", {}),
         days=count_by_day(session, time_zone, Weld.project_id == project_id),
     )
