@@ -20,6 +20,12 @@ html[data-framed='true'] [style*='safe-area-inset-top'] {
   padding: 47px 0 24px !important;
 }
 
+/* A covered screen keeps its layout, as on a phone. With rows of no height, a list would mount all of them. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* react-native-web's system font stack names Segoe UI; Inter resembles a phone's font. */
 @font-face {
   font-family: 'Segoe UI';

@@ -12,6 +12,7 @@ import {queryKeys} from '../queries/queryKeys';
 import {
   getComponentsQuery,
   getPinsQuery,
+  getStatisticsQuery,
   getSummaryQuery,
   getWeldListQuery,
 } from '../queries/welds';
@@ -33,12 +34,26 @@ function observeOfflineCopy(
   {api, queryClient}: Dependencies,
   projectId: string,
 ): Unsubscribe[] {
+  // The connection refreshes cached data as soon as it is ready or first polls.
+  const skipRefetch = <Options>(options: Options) => ({
+    ...options,
+    refetchOnMount: false,
+  });
   return [
-    new InfiniteQueryObserver(queryClient, getWeldListQuery(api, projectId)),
+    new InfiniteQueryObserver(
+      queryClient,
+      skipRefetch(getWeldListQuery(api, projectId)),
+    ),
     new QueryObserver(queryClient, getSummaryQuery(api, projectId)),
-    new QueryObserver(queryClient, getComponentsQuery(api, projectId)),
-    new QueryObserver(queryClient, getPinsQuery(api, projectId)),
-    new QueryObserver(queryClient, getMembersQuery(api, projectId)),
+    new QueryObserver(
+      queryClient,
+      skipRefetch(getComponentsQuery(api, projectId)),
+    ),
+    new QueryObserver(queryClient, skipRefetch(getPinsQuery(api, projectId))),
+    new QueryObserver(
+      queryClient,
+      skipRefetch(getMembersQuery(api, projectId)),
+    ),
   ].map(observer => observer.subscribe(() => undefined));
 }
 
@@ -103,7 +118,7 @@ export function watchProject(
   services: Dependencies,
   projectId: string,
 ): Unsubscribe {
-  const {device, network, queryClient} = services;
+  const {api, device, network, queryClient} = services;
   let isInForeground = true;
   let disconnect: Unsubscribe | null = null;
 
@@ -124,6 +139,8 @@ export function watchProject(
       updateConnection();
     }),
   ];
+  // Statistics cost the server too much to follow each event while unseen.
+  void queryClient.prefetchQuery(getStatisticsQuery(api, projectId));
   updateConnection();
   return () => {
     subscriptions.forEach(unsubscribe => unsubscribe());

@@ -20,6 +20,25 @@ async function selectWeldAction(phone: Phone, name: string) {
   await phone.pressButton(name);
 }
 
+/** Fills the feed with 24 welds, and returns a row from its middle once that is in view. */
+async function scrollIntoFeed(
+  phone: Phone,
+  manager: Account,
+  project: Project,
+) {
+  for (let unitWeldNo = 1; unitWeldNo <= 24; unitWeldNo++) {
+    await manager.addWeld(project, {unitWeldNo});
+  }
+  await openLiveTab(phone, manager, project);
+  await getWeldRow(phone, 24).hover();
+  await phone.page.mouse.wheel(0, 900);
+  const row = getWeldRow(phone, 12);
+  await expect(row).toBeInViewport();
+  // Hovering waits until the row has stopped moving.
+  await row.hover();
+  return row;
+}
+
 test('acceptance 7: a saved weld appears on a second device within 5 s', async ({
   phone,
   secondPhone,
@@ -59,21 +78,27 @@ test('a new weld does not move the row that is being read', async ({
   manager,
   project,
 }) => {
-  for (let unitWeldNo = 1; unitWeldNo <= 24; unitWeldNo++) {
-    await manager.addWeld(project, {unitWeldNo});
-  }
-  await openLiveTab(phone, manager, project);
-  await getWeldRow(phone, 24).hover();
-  await phone.page.mouse.wheel(0, 900);
-  const row = getWeldRow(phone, 12);
-  await expect(row).toBeInViewport();
-  // Hovering waits until the row has stopped moving.
-  await row.hover();
+  const row = await scrollIntoFeed(phone, manager, project);
   const initialBox = await row.boundingBox();
 
   await manager.addWeld(project, {unitWeldNo: 25});
 
   await expect(phone.app.getByText('25 welds').last()).toBeVisible();
+  await expect.poll(() => row.boundingBox()).toEqual(initialBox);
+});
+
+test('the feed keeps its position while a weld is open', async ({
+  phone,
+  manager,
+  project,
+}) => {
+  const row = await scrollIntoFeed(phone, manager, project);
+  const initialBox = await row.boundingBox();
+
+  await row.click();
+  await expect(phone.app.getByRole('heading', {name: 'Weld 12'})).toBeVisible();
+  await phone.pressButton('Back');
+
   await expect.poll(() => row.boundingBox()).toEqual(initialBox);
 });
 

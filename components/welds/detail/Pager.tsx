@@ -1,5 +1,14 @@
-import {type ReactElement, useEffect, useRef, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {
+  type ReactElement,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+
+/** Scroll offsets lose precision in a strip of thousands of pages, so it spans only these. */
+const WINDOW_RADIUS = 50;
 
 type Props<Item> = {
   items: Item[];
@@ -14,28 +23,43 @@ type Size = {width: number; height: number};
 
 /** Pages that fill the parent and change by a swipe or through `index`. */
 export function Pager<Item>(props: Props<Item>) {
-  const [size, setSize] = useState<Size | null>(null);
-  const activeItem = props.items[props.index];
+  const {index} = props;
+  // The window's size is the estimate until the first layout.
+  const {width, height} = useWindowDimensions();
+  const [size, setSize] = useState<Size>({width, height});
+  const [centerIndex, setCenterIndex] = useState(index);
+  if (Math.abs(index - centerIndex) >= WINDOW_RADIUS) {
+    setCenterIndex(index);
+  }
+
+  const startIndex = Math.max(0, centerIndex - WINDOW_RADIUS);
   return (
     <View
       style={styles.fill}
       onLayout={({nativeEvent: {layout}}) => {
+        // A screen that is covered by another one may measure as empty.
         if (layout.width > 0) {
           setSize({width: layout.width, height: layout.height});
         }
       }}
     >
-      {size ? (
-        // Offsets depend on the width, so a rotation starts a new list.
-        <PageList key={size.width} {...props} size={size} />
-      ) : (
-        activeItem !== undefined && props.renderPage(activeItem, true)
-      )}
+      <PageStrip
+        // Offsets depend on both, so a change of either starts a new strip.
+        key={`${centerIndex} ${size.width}`}
+        {...props}
+        items={props.items.slice(startIndex, centerIndex + WINDOW_RADIUS + 1)}
+        index={index - startIndex}
+        onIndexChange={stripIndex =>
+          props.onIndexChange(startIndex + stripIndex)
+        }
+        size={size}
+      />
     </View>
   );
 }
 
-function PageList<Item>({
+/** Mounts the active page and its two neighbours. The others are empty views. */
+function PageStrip<Item>({
   items,
   getKey,
   index,
@@ -44,16 +68,18 @@ function PageList<Item>({
   renderPage,
   size,
 }: Props<Item> & {size: Size}) {
-  const listRef = useRef<FlatList<Item>>(null);
-  const [initialIndex] = useState(index);
-  const visibleIndex = useRef(index);
+  const scrollRef = useRef<ScrollView>(null);
+  const [initialOffset] = useState({x: index * size.width, y: 0});
+  const visibleIndex = useRef<number | null>(null);
+  // The neighbours render after the active page, which then appears sooner.
+  const deferredIndex = useDeferredValue<number | null>(index, null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (index !== visibleIndex.current) {
       visibleIndex.current = index;
-      listRef.current?.scrollToIndex({index, animated: false});
+      scrollRef.current?.scrollTo({x: index * size.width, animated: false});
     }
-  }, [index]);
+  }, [index, size.width]);
 
   function trackOffset(offsetX: number) {
     const nearestIndex = Math.round(offsetX / size.width);
@@ -63,32 +89,26 @@ function PageList<Item>({
     }
   }
 
+  const isMounted = (pageIndex: number) =>
+    pageIndex === index ||
+    (deferredIndex !== null && Math.abs(pageIndex - deferredIndex) <= 1);
   return (
-    <FlatList
-      ref={listRef}
+    <ScrollView
+      ref={scrollRef}
       horizontal
       pagingEnabled
       scrollEnabled={isSwipeEnabled}
       showsHorizontalScrollIndicator={false}
-      data={items}
-      keyExtractor={getKey}
-      initialScrollIndex={initialIndex}
-      initialNumToRender={1}
-      maxToRenderPerBatch={1}
-      windowSize={3}
-      getItemLayout={(_, pageIndex) => ({
-        index: pageIndex,
-        length: size.width,
-        offset: pageIndex * size.width,
-      })}
+      contentOffset={initialOffset}
       onScroll={event => trackOffset(event.nativeEvent.contentOffset.x)}
       scrollEventThrottle={16}
-      renderItem={page => (
-        <View aria-hidden={page.index !== index} style={size}>
-          {renderPage(page.item, page.index === index)}
+    >
+      {items.map((item, pageIndex) => (
+        <View key={getKey(item)} aria-hidden={pageIndex !== index} style={size}>
+          {isMounted(pageIndex) && renderPage(item, pageIndex === index)}
         </View>
-      )}
-    />
+      ))}
+    </ScrollView>
   );
 }
 

@@ -36,7 +36,7 @@ export function PhotoStrip({weld, photos}: Props) {
     <Section
       title={t('weldDetail.photos')}
       accessory={
-        receivedPhotoCount < photoCount && (
+        Math.max(receivedPhotoCount, photos.length) < photoCount && (
           <Text variant="detail" color="warning">
             {t('welds.photosReceived', {
               received: receivedPhotoCount,

@@ -12,7 +12,6 @@ import {useQueuedWelds} from '../../sync/useQueuedWelds';
 export function useWeld(projectId: string, weldId: string) {
   const {api, queryClient} = useServices();
   const queuedWeld = useQueuedWelds(projectId).find(({id}) => id === weldId);
-  // The server answers an unknown weld with 403, which would purge the project.
   const isOnServer = !queuedWeld || queuedWeld.serverWeld !== null;
   const query = useQuery({
     ...getWeldQuery(api, projectId, weldId),
