@@ -33,6 +33,8 @@ export default defineConfig({
     viewport: {width: 1280, height: 900},
     screenshot: 'only-on-failure',
     launchOptions: {
+      // Without a graphics card, the emulated GPU is far slower than plain software rendering.
+      args: ['--disable-gpu'],
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
     },
   },

@@ -1,4 +1,4 @@
-import {defineConfig, type Plugin} from 'vite';
+import {defineConfig, runnerImport, type Connect, type Plugin} from 'vite';
 
 const port = Number(process.env.PORT ?? 5170);
 
@@ -15,19 +15,23 @@ const createProxy = (prefix: string, targetPort: string | undefined) =>
   };
 
 /** Serves the photos that the demo's sample welds link to. */
+async function serveSamplePhotos({middlewares}: {middlewares: Connect.Server}) {
+  const {
+    module: {drawJointPhotoSvg},
+  } = await runnerImport<typeof import('./samples/drawings')>(
+    `${import.meta.dirname}/samples/drawings.ts`,
+  );
+  middlewares.use('/sample-photos', (request, response) => {
+    response
+      .setHeader('Content-Type', 'image/svg+xml')
+      .end(drawJointPhotoSvg(Number(request.url?.slice(1))));
+  });
+}
+
 const samplePhotos: Plugin = {
   name: 'sample-photos',
-  configureServer(server) {
-    server.middlewares.use('/sample-photos', (request, response, next) => {
-      server
-        .ssrLoadModule('/samples/drawings.ts')
-        .then(module => module.drawJointPhotoSvg(Number(request.url?.slice(1))))
-        .then(svg =>
-          response.setHeader('Content-Type', 'image/svg+xml').end(svg),
-        )
-        .catch(next);
-    });
-  },
+  configureServer: serveSamplePhotos,
+  configurePreviewServer: serveSamplePhotos,
 };
 
 export default defineConfig(({command, mode}) => ({

@@ -15,9 +15,15 @@ import type {MemoryServer, ProjectEvent} from './memoryServer';
 import {createMemoryState, type MemoryState} from './memoryState';
 
 export const SLOW_RESPONSE_MS = 3_000;
+const STALL_CHECK_INTERVAL_MS = 100;
 
-/** `refusing` answers every request with 503. */
-export type NetworkMode = 'online' | 'slow' | 'offline' | 'refusing';
+/** `stalled` holds requests until the mode changes. `refusing` answers them with 503. */
+export type NetworkMode =
+  | 'online'
+  | 'slow'
+  | 'stalled'
+  | 'offline'
+  | 'refusing';
 
 export type MemoryBackendOptions = {
   state?: MemoryState;
@@ -44,11 +50,15 @@ export function createMemoryBackend({
   const eventListeners = new Set<EventListener>();
   let networkMode: NetworkMode = 'online';
 
+  const waitFor = (durationMs: number) =>
+    new Promise<void>(resolve => clock.setTimer(resolve, durationMs));
+
   async function handleAnonymously<Result>(handler: () => Result) {
+    while (networkMode === 'stalled') {
+      await waitFor(STALL_CHECK_INTERVAL_MS);
+    }
     if (networkMode === 'slow') {
-      await new Promise<void>(resolve =>
-        clock.setTimer(resolve, SLOW_RESPONSE_MS),
-      );
+      await waitFor(SLOW_RESPONSE_MS);
     }
     if (networkMode === 'offline') {
       throw new ApiError('network');

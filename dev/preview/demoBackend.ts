@@ -9,6 +9,13 @@ import {stores} from './device/database';
 import {readBlob} from './device/files';
 import {watchSimulation} from './simulation';
 
+declare global {
+  interface Window {
+    /** Replaces the sample data when a script sets it before the first start. */
+    demoSeed?: MemoryState;
+  }
+}
+
 const STATE_KEY = 'state-v1';
 
 async function readDataUrl(file: FileRef): Promise<string> {
@@ -24,7 +31,7 @@ export async function createDemoBackend(): Promise<Backend> {
   const storedState = await get<MemoryState>(STATE_KEY, stores.demo);
   const state = storedState
     ? createMemoryState(storedState)
-    : createDemoState(Date.now());
+    : window.demoSeed ?? createDemoState(Date.now());
   const backend = createMemoryBackend({
     state,
     storePhoto: readDataUrl,

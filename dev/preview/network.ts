@@ -1,6 +1,10 @@
 import {useSimulation, watchSimulation} from './simulation';
 
 const SLOW_DELAY_MS = 2500;
+const STALL_CHECK_INTERVAL_MS = 100;
+
+const waitFor = (durationMs: number) =>
+  new Promise(resolve => setTimeout(resolve, durationMs));
 
 /** Subjects this window's requests below `apiUrl` to the simulated network mode. */
 export function installNetworkSimulation(apiUrl: string) {
@@ -8,8 +12,11 @@ export function installNetworkSimulation(apiUrl: string) {
 
   window.fetch = async (input, init) => {
     const url = input instanceof Request ? input.url : String(input);
-    const {network} = useSimulation.getState();
     if (url.startsWith(apiUrl)) {
+      while (useSimulation.getState().network === 'stalled') {
+        await waitFor(STALL_CHECK_INTERVAL_MS);
+      }
+      const {network} = useSimulation.getState();
       if (network === 'offline') {
         throw new TypeError('Network request failed');
       }
@@ -17,7 +24,7 @@ export function installNetworkSimulation(apiUrl: string) {
         return new Response('Service Unavailable', {status: 503});
       }
       if (network === 'slow') {
-        await new Promise(resolve => setTimeout(resolve, SLOW_DELAY_MS));
+        await waitFor(SLOW_DELAY_MS);
       }
     }
     return browserFetch(input, init);

@@ -6,7 +6,12 @@ import type {
   PermissionStatus,
 } from '../../services/device/permissions';
 
-export type NetworkMode = 'online' | 'slow' | 'offline' | 'refusing';
+export type NetworkMode =
+  | 'online'
+  | 'slow'
+  | 'stalled'
+  | 'offline'
+  | 'refusing';
 export type GpsMode = 'accurate' | 'inaccurate' | 'noFix' | 'off';
 
 export type Simulation = Record<PermissionName, PermissionStatus> & {

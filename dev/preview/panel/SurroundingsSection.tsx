@@ -18,6 +18,7 @@ export function SurroundingsSection() {
         options={[
           ['online', 'Online'],
           ['slow', 'Slow'],
+          ['stalled', 'No answer'],
           ['offline', 'Offline'],
           ['refusing', 'Server refuses (503)'],
         ]}

@@ -6,10 +6,14 @@ import {
   type Locator,
   type Page,
 } from '@playwright/test';
+import i18next, {type TFunction} from 'i18next';
 
 import {getDeepLinkPath} from '../../../dev/mail';
+import {initTranslation} from '../../../translation';
 import {ControlPanel} from './ControlPanel';
 import {captureSignInCode} from './mailbox';
+
+initTranslation([]);
 
 /** A string must match the whole text. */
 type Name = string | RegExp;
@@ -18,8 +22,11 @@ type Name = string | RegExp;
 export class Phone {
   readonly app: FrameLocator;
   readonly panel: ControlPanel;
+  /** Returns the app's texts in the phone's language. */
+  readonly t: TFunction;
 
-  constructor(readonly page: Page) {
+  constructor(readonly page: Page, languageTag = 'en') {
+    this.t = i18next.getFixedT(languageTag);
     this.app = page.frameLocator('iframe[title="Phone"]');
     this.panel = new ControlPanel(page);
   }
@@ -58,27 +65,31 @@ export class Phone {
   /** Starts the app signed in, without going through the sign-in screen. */
   async openAppAs({email}: {email: string}) {
     await this.page.goto(`/?${new URLSearchParams({login: email})}`);
-    await expect(this.app.getByRole('tab', {name: 'Active'})).toBeVisible();
+    await expect(
+      this.app.getByRole('tab', {name: this.t('projects.active')}),
+    ).toBeVisible();
   }
 
   /** Fills in the open sign-in screen, with the code from the email. */
   async signIn(email: string) {
-    await this.getField('Email').fill(email);
+    await this.getField(this.t('common.email')).fill(email);
     const code = await captureSignInCode(email, () =>
-      this.pressButton('Send code'),
+      this.pressButton(this.t('auth.sendCode')),
     );
-    await this.getField('Sign-in code').fill(code);
+    await this.getField(this.t('auth.codeLabel')).fill(code);
   }
 
   /** Fills in the profile that follows a user's first sign-in. */
   async completeProfile(displayName: string) {
-    await this.getField('Your name').fill(displayName);
-    await this.pressButton('Continue');
+    await this.getField(this.t('auth.name')).fill(displayName);
+    await this.pressButton(this.t('auth.continue'));
   }
 
   async openProject({name}: {name: string}) {
     await this.app.getByRole('button', {name}).click();
-    await expect(this.app.getByRole('tab', {name: 'Map'})).toBeVisible();
+    await expect(
+      this.app.getByRole('tab', {name: this.t('projects.tabs.map')}),
+    ).toBeVisible();
   }
 
   /** Returns the file that `shareFile` hands to the share sheet. */

@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 
 import type {SampleLabelName} from '../../../dev/preview/panel/BarcodeSection';
 import type {WeldInput} from '../../../models/api';
+import {CHECKLIST_ITEMS, DRAFT_STEPS} from '../../../models/draft';
 import type {Phone} from './Phone';
 
 export type WeldOptions = {
@@ -31,7 +32,7 @@ export class Wizard {
 
   /** Ends at "Waiting for unit". */
   async advanceToWeld(label?: SampleLabelName) {
-    await this.phone.pressButton('New weld');
+    await this.phone.pressButton(this.phone.t('wizard.newWeld'));
     await this.tickChecklist();
     await this.phone.panel.scanLabel(label);
     await this.confirmBarcode();
@@ -39,7 +40,8 @@ export class Wizard {
   }
 
   async tickChecklist() {
-    for (const name of ['Peel', 'Clean', 'Install']) {
+    for (const item of CHECKLIST_ITEMS) {
+      const name = this.phone.t(`wizard.prepare.${item}`);
       await this.phone.app.getByRole('checkbox', {name}).click();
     }
     await this.waitForStep(2);
@@ -47,46 +49,58 @@ export class Wizard {
 
   /** A repeat confirmation takes the position of Next. */
   async confirmBarcode() {
-    await this.phone.pressButton(
-      /^(Next: weld|Confirm new joint|Weld anyway)$/,
-    );
+    const {phone} = this;
+    await phone
+      .getButton(phone.t('wizard.barcode.next'))
+      .or(phone.getButton(phone.t('wizard.repeat.confirm')))
+      .or(phone.getButton(phone.t('wizard.repeat.confirmProbable')))
+      .click();
     await this.waitForStep(3);
   }
 
   async waitForUnit() {
-    const waitingText = this.phone.getText('Waiting for unit');
-    const connectButton = this.phone.getButton('Connect unit');
+    const waitingText = this.phone.getText(this.phone.t('wizard.weld.waiting'));
+    const connectButton = this.phone.getButton(
+      this.phone.t('wizard.weld.connect'),
+    );
     await expect(waitingText.or(connectButton)).toBeVisible();
     if (await connectButton.isVisible()) {
       await connectButton.click();
-      await this.phone.pressButton('Connect to Van 2');
-      await this.phone.pressButton('Back to the weld');
+      await this.phone.pressButton(
+        this.phone.t('pairing.connectTo', {name: 'Van 2'}),
+      );
+      await this.phone.pressButton(this.phone.t('pairing.backToWeld'));
     }
     await expect(waitingText).toBeVisible();
   }
 
   async takePhotos(photoCount: number) {
     for (let number = 1; number <= photoCount; number++) {
-      await this.phone.pressButton('Take photo');
-      await this.phone.pressButton('Capture');
+      await this.phone.pressButton(this.phone.t('wizard.photos.take'));
+      await this.phone.pressButton(this.phone.t('wizard.photos.shutter'));
       await expect(
-        this.phone.getButton(`Remove photo ${number}`),
+        this.phone.getButton(this.phone.t('wizard.photos.remove', {number})),
       ).toBeVisible();
     }
   }
 
   async openReview() {
-    await this.phone.pressButton('Review and save');
+    await this.phone.pressButton(this.phone.t('wizard.photos.next'));
     await this.waitForStep(6);
   }
 
   async saveWeld() {
-    await this.phone.pressButton('Save weld');
+    await this.phone.pressButton(this.phone.t('wizard.review.save'));
     await expect(this.getStepTitle(6)).toBeHidden();
   }
 
   getStepTitle(number: number) {
-    return this.phone.app.getByRole('heading', {name: `Step ${number} of 6`});
+    const name = this.phone.t('wizard.stepTitle', {
+      number,
+      total: DRAFT_STEPS.length,
+      name: '',
+    });
+    return this.phone.app.getByRole('heading', {name});
   }
 
   waitForStep(number: number) {
