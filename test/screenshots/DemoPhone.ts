@@ -48,10 +48,8 @@ export class DemoPhone extends Phone {
     return this.waitForText(this.t(key));
   }
 
-  scrollToKey(key: ParseKeys) {
-    return this.getText(this.t(key))
-      .first()
-      .evaluate(element => element.scrollIntoView({inline: 'nearest'}));
+  scrollToHeading(name: string) {
+return this.app.getByRole('heading', {name}).evaluate(element => element.scrollIntoView());
   }
 
   /** Makes the app's timers and its clock jump ahead. */

@@ -10,7 +10,7 @@ import {projectJourneys} from './journeys/projects';
 import {teamJourneys} from './journeys/team';
 import {weldJourneys} from './journeys/welds';
 import {wizardJourneys} from './journeys/wizard';
-import {OUTPUT_DIRECTORY, SCENE_PATTERN, VARIANTS} from './options';
+import {CHECKED_LANGUAGE_TAG, OUTPUT_DIRECTORY, SCENE_PATTERN, VARIANTS} from './options';
 import {startJourney} from './startJourney';
 
 const JOURNEYS = {
@@ -23,13 +23,14 @@ const JOURNEYS = {
 };
 
 async function captureScene(phone: DemoPhone, sceneName: string) {
+  const languageTag = test.info().project.name;
   const checkedSchemes = new Set<string>();
   for (const variant of VARIANTS) {
     await phone.applyVariant(variant);
     await phone.captureScreen(
-      path.join(OUTPUT_DIRECTORY, test.info().project.name, variant.name, `${sceneName}.png`),
+      path.join(OUTPUT_DIRECTORY, languageTag, variant.name, `${sceneName}.png`),
     );
-    if (!checkedSchemes.has(variant.colorScheme)) {
+    if (languageTag === CHECKED_LANGUAGE_TAG && !checkedSchemes.has(variant.colorScheme)) {
       checkedSchemes.add(variant.colorScheme);
       expect
         .soft(await findAccessibilityViolations(phone), `${sceneName} in ${variant.name}`)

@@ -1,6 +1,6 @@
 import {SAMPLE_ACCOUNTS} from '../../../dev/samples/accounts';
 import {NEW_USER_EMAIL} from '../arrangements';
-import type {DemoPhone} from '../DemoPhone';
+import {BUSY_PROJECT, type DemoPhone} from '../DemoPhone';
 import type {Journey} from '../journey';
 
 async function enterCode(phone: DemoPhone, email: string) {
@@ -51,7 +51,7 @@ export const accountJourneys: Record<string, Journey> = {
       },
       'deletion-successor': async phone => {
         await phone.chooseOption('Jonas Weber');
-        await phone.scrollToKey('deletion.chooseSuccessor');
+        await phone.scrollToHeading(BUSY_PROJECT.name);
       },
       'deletion-dialog': phone => phone.pressKeys('deletion.submit'),
       'deletion-requested': async phone => {

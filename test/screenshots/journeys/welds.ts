@@ -6,7 +6,7 @@ export const weldJourneys: Record<string, Journey> = {
     scenes: {
       live: phone => phone.openProject(BUSY_PROJECT),
       weld: phone => phone.pressRow('1246'),
-      'weld-position': phone => phone.scrollToKey('weldDetail.photos'),
+      'weld-position': phone => phone.scrollToHeading(phone.t('weldDetail.photos')),
       'weld-photo': phone =>
         phone.pressButton(phone.t('weldDetail.photoPosition', {number: 1, total: 2})),
       'weld-menu': phone => phone.pressKeys('common.close', 'weldDetail.actions'),

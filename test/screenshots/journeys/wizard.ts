@@ -47,7 +47,7 @@ export const wizardJourneys: Record<string, Journey> = {
       'wizard-weld': async phone => {
         await phone.panel.startWeld();
         await phone.waitForKey('wizard.weld.welding');
-        await phone.page.clock.runFor(100_000);
+        await phone.skipSeconds(110);
       },
       'wizard-photos-error': async phone => {
         await phone.panel.finishWeld();
