@@ -79,6 +79,7 @@ function ExportContent() {
         <UnsentNotice projectId={project.id} />
         <View
           aria-hidden={isRunning}
+          aria-disabled={isRunning}
           style={[styles.form, isRunning && styles.locked]}
         >
           <ExportForm options={options} onChange={changeOptions} />
