@@ -10,6 +10,7 @@ import {AppNavigation} from './navigation/AppNavigation';
 import type {CreateApi} from './services/api/Api';
 import {createServices} from './services/createServices';
 import type {Device} from './services/device/Device';
+import {ThemeProvider} from './stylesheets/theme';
 import {initTranslation} from './translation';
 
 type Props = {device: Device; createApi: CreateApi};
@@ -23,10 +24,12 @@ export function App({device, createApi}: Props) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
-        <ServicesProvider services={services}>
-          <AppNavigation />
-        </ServicesProvider>
-        <BannerHost />
+        <ThemeProvider>
+          <ServicesProvider services={services}>
+            <AppNavigation />
+          </ServicesProvider>
+          <BannerHost />
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

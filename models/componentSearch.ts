@@ -34,11 +34,15 @@ export function hasOutcome(
   return outcome === 'all' || component[`${outcome}Count`] > 0;
 }
 
+// `localeCompare` calls into the platform for each pair on Hermes.
+const compareCodes = (first: string, second: string) =>
+  Number(first > second) - Number(first < second);
+
 /** Components with a failure come first, and then by type and diameter. */
 export function compareComponents(first: Component, second: Component): number {
   return (
     Math.sign(second.failedCount) - Math.sign(first.failedCount) ||
-    first.componentType.localeCompare(second.componentType) ||
+    compareCodes(first.componentType, second.componentType) ||
     (second.diameterMm ?? 0) - (first.diameterMm ?? 0)
   );
 }

@@ -1,6 +1,6 @@
 import type {DayCount, Weld} from './api';
-import {addCalendarDays, toCalendarDate} from './calendar';
-import {getCountedOutcome} from './weld';
+import {addCalendarDays} from './calendar';
+import {getCountedOutcome, getStartDate} from './weld';
 
 /** The `dayCount` days that end with `lastDate`, oldest first, with zeros for absent days. */
 export function fillDays(
@@ -23,7 +23,7 @@ export function addWeldsToDays(
 ): DayCount[] {
   const totals = new Map(days.map(day => [day.date, {...day}]));
   for (const weld of welds) {
-    const day = totals.get(toCalendarDate(weld.startedAt, timeZone));
+    const day = totals.get(getStartDate(weld, timeZone));
     const outcome = getCountedOutcome(weld);
     if (day && outcome !== 'invalid') {
       day[`${outcome}Count`]++;

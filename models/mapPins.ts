@@ -1,3 +1,4 @@
+import type {MapRegion} from '../services/device/mapView';
 import type {Pins, Weld} from './api';
 import type {Position} from './geo';
 import {
@@ -7,6 +8,9 @@ import {
   type CountedOutcome,
   type Outcome,
 } from './weld';
+
+/** Above one half, to include the markers at a region's edge. */
+const REGION_REACH = 0.65;
 
 export type Pin = Position & {
   id: string;
@@ -43,10 +47,12 @@ export function listPins(
       outcome: columns.outcomes[index] ?? 'ok',
       accuracyM: columns.accuraciesM[index] ?? null,
     })) ?? [];
-  const serverIds = new Set(columns?.ids);
-  const localPins = queuedWelds
-    .filter(({id}) => !serverIds.has(id))
-    .flatMap(weld => toPin(weld) ?? []);
+  // A set of the few queued ids is far cheaper than one of the server's.
+  const localWelds = new Map(queuedWelds.map(weld => [weld.id, weld]));
+  if (localWelds.size > 0) {
+    columns?.ids.forEach(id => localWelds.delete(id));
+  }
+  const localPins = [...localWelds.values()].flatMap(weld => toPin(weld) ?? []);
   return [...serverPins, ...localPins];
 }
 
@@ -57,4 +63,16 @@ export function filterPins(
   return pins.filter(
     pin => outcome === 'all' || toCountedOutcome(pin.outcome) === outcome,
   );
+}
+
+export function filterPinsInRegion(pins: Pin[], region: MapRegion): Pin[] {
+  const maxLatDistance = region.latitudeDelta * REGION_REACH;
+  const maxLngDistance = region.longitudeDelta * REGION_REACH;
+  return pins.filter(({lat, lng}) => {
+    const lngDistance = Math.abs(lng - region.longitude) % 360;
+    return (
+      Math.abs(lat - region.latitude) <= maxLatDistance &&
+      Math.min(lngDistance, 360 - lngDistance) <= maxLngDistance
+    );
+  });
 }

@@ -31,6 +31,11 @@ export function fitRegion(positions: Position[]): MapRegion {
   };
 }
 
+/** The longitude that one dp covers at `zoom`. */
+export function getDegreesPerDp(zoom: number): number {
+  return 360 / (MAP_TILE_SIZE * 2 ** zoom);
+}
+
 export function getZoom(region: MapRegion, mapWidth: number): number {
   return Math.log2((360 * mapWidth) / (region.longitudeDelta * MAP_TILE_SIZE));
 }
@@ -41,7 +46,7 @@ export function getZoomedRegion(
   zoom: number,
   mapWidth: number,
 ): MapRegion {
-  const longitudeDelta = (360 * mapWidth) / (MAP_TILE_SIZE * 2 ** zoom);
+  const longitudeDelta = mapWidth * getDegreesPerDp(zoom);
   // A small latitude span leaves the zoom to the longitude span.
   return {
     latitude: center.lat,
@@ -49,16 +54,4 @@ export function getZoomedRegion(
     latitudeDelta: longitudeDelta / 10,
     longitudeDelta,
   };
-}
-
-/** Returns west, south, east and north of `region`, with a margin for markers at its edge. */
-export function getBounds(region: MapRegion): [number, number, number, number] {
-  const latitudeSpan = region.latitudeDelta * 0.7;
-  const longitudeSpan = region.longitudeDelta * 0.7;
-  return [
-    region.longitude - longitudeSpan,
-    region.latitude - latitudeSpan,
-    region.longitude + longitudeSpan,
-    region.latitude + latitudeSpan,
-  ];
 }

@@ -1,11 +1,13 @@
 import type {Pins, Weld} from './api';
 import {getOutcome} from './weld';
 
-/** Returns `pins` itself unless `weld` adds a pin or invalidates one. */
+/** Returns `pins` itself unless `weld` is new to it or invalidates a pin. */
 export function upsertPin(pins: Pins, weld: Weld): Pins {
   const {lat, lng} = weld;
   if (lat === null || lng === null) {
-    return pins;
+    return pins.withoutPositionIds.includes(weld.id)
+      ? pins
+      : {...pins, withoutPositionIds: [...pins.withoutPositionIds, weld.id]};
   }
   const index = pins.ids.indexOf(weld.id);
   if (index !== -1) {

@@ -25,7 +25,7 @@ function buildPins(
     accuraciesM: distancesM.map(() => 4),
     outcomes: distancesM.map(() => outcome),
     barcodeIndexes: distancesM.map(() => 0),
-    withoutPositionCount: 0,
+    withoutPositionIds: [],
   };
 }
 

@@ -76,6 +76,12 @@ export function getUnsentItems(entry: QueueEntry): QueueItem[] {
   return getItems(entry).filter(item => item.upload.state !== 'synced');
 }
 
+/** Cheaper than `getUnsentItems`, for code that runs on each change of the queue. */
+export function countUnsentUploads(entry: QueueEntry): number {
+  const recordCount = entry.upload.state === 'synced' ? 0 : 1;
+  return recordCount + entry.photos.length - countSentPhotos(entry);
+}
+
 /** Returns `entry` itself if `getUpload` changes nothing. */
 export function mapUploads(
   entry: QueueEntry,

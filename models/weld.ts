@@ -1,4 +1,5 @@
 import type {Weld} from './api';
+import {toCalendarDate} from './calendar';
 import type {Position} from './geo';
 
 export type Outcome = Weld['result'] | 'invalid';
@@ -71,4 +72,22 @@ export function getOkRate({
   return validCount === 0
     ? null
     : Math.floor((okCount * 1000) / validCount) / 1000;
+}
+
+// Lists sort and date hundreds of unchanged welds for each live event and each upload.
+const startTimesMs = new WeakMap<Weld, number>();
+const startDates = new WeakMap<Weld, string>();
+
+export function getStartMs(weld: Weld): number {
+  const startMs = startTimesMs.get(weld) ?? Date.parse(weld.startedAt);
+  startTimesMs.set(weld, startMs);
+  return startMs;
+}
+
+/** The `yyyy-MM-dd` day of `weld`. `timeZone` must be that of its project. */
+export function getStartDate(weld: Weld, timeZone: string): string {
+  const date =
+    startDates.get(weld) ?? toCalendarDate(getStartMs(weld), timeZone);
+  startDates.set(weld, date);
+  return date;
 }

@@ -1,8 +1,9 @@
 import type {ComponentType, Page, Weld} from './api';
-import {toCalendarDate} from './calendar';
 import {
   type CountedOutcome,
   getCountedOutcome,
+  getStartDate,
+  getStartMs,
   isOlderCopy,
   type OutcomeCounts,
 } from './weld';
@@ -57,8 +58,7 @@ export function compareWelds(
   {order}: WeldFilter,
 ): number {
   const ascending =
-    Date.parse(first.startedAt) - Date.parse(second.startedAt) ||
-    (first.id < second.id ? -1 : 1);
+    getStartMs(first) - getStartMs(second) || (first.id < second.id ? -1 : 1);
   return order === 'oldest' ? ascending : -ascending;
 }
 
@@ -114,9 +114,6 @@ export function mergeUnsentWelds(
 /** A `yyyy-MM-dd` day stands for the heading above that day's welds. */
 export type WeldListItem = Weld | string;
 
-// Intl is too slow to date thousands of welds again on each live event.
-const weldDates = new WeakMap<Weld, string>();
-
 export function insertDayHeadings(
   welds: Weld[],
   timeZone: string,
@@ -124,9 +121,7 @@ export function insertDayHeadings(
   const items: WeldListItem[] = [];
   let previousDate: string | undefined;
   for (const weld of welds) {
-    const date =
-      weldDates.get(weld) ?? toCalendarDate(weld.startedAt, timeZone);
-    weldDates.set(weld, date);
+    const date = getStartDate(weld, timeZone);
     if (date !== previousDate) {
       items.push(date);
       previousDate = date;

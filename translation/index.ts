@@ -21,6 +21,15 @@ export function selectLanguageTag(languageTags: string[]): string {
   return languageTags.find(tag => tag.replace(/-.*/, '') in resources) ?? 'en';
 }
 
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** Replaces the formatter of i18next, which creates and keeps an `Intl.NumberFormat` for each distinct value. */
+function formatNumber(value: number, language = 'en'): string {
+  const format = numberFormats.get(language) ?? new Intl.NumberFormat(language);
+  numberFormats.set(language, format);
+  return format.format(value);
+}
+
 export function initTranslation(languageTags: string[]) {
   void i18next.use(initReactI18next).init({
     resources,
@@ -30,4 +39,5 @@ export function initTranslation(languageTags: string[]) {
     // React Native renders text, not HTML.
     interpolation: {escapeValue: false},
   });
+  i18next.services.formatter?.add('number', formatNumber);
 }

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 
-import type {PinCluster} from '../../models/pinIndex';
+import type {PinCounts} from '../../models/pinClusters';
 import {createStyles, useTheme} from '../../stylesheets/theme';
 import {SOLID_COLORS} from '../../stylesheets/tokens';
 import {Icon} from '../ui/Icon';
@@ -17,7 +18,7 @@ const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const MIN_ARC_WEIGHT = 0.1;
 const ARC_ORDER = ['failed', 'aborted', 'invalid', 'ok'] as const;
 
-function listArcs({counts, pinCount}: PinCluster) {
+function listArcs(counts: PinCounts, pinCount: number) {
   const shares = ARC_ORDER.filter(outcome => counts[outcome] > 0).map(
     outcome => ({
       outcome,
@@ -34,10 +35,10 @@ function listArcs({counts, pinCount}: PinCluster) {
 }
 
 /** A count inside a ring that is divided by outcome. */
-export function ClusterIcon({cluster}: {cluster: PinCluster}) {
+export const ClusterIcon = memo(function Cluster(counts: PinCounts) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const {pinCount, counts} = cluster;
+  const pinCount = counts.ok + counts.failed + counts.aborted + counts.invalid;
   return (
     <View style={styles.cluster}>
       <Svg
@@ -51,7 +52,7 @@ export function ClusterIcon({cluster}: {cluster: PinCluster}) {
           r={RING_RADIUS + 4}
           fill={colors.onSolid}
         />
-        {listArcs(cluster).map(({outcome, length, start}) => (
+        {listArcs(counts, pinCount).map(({outcome, length, start}) => (
           <Circle
             key={outcome}
             cx={CENTER}
@@ -76,7 +77,7 @@ export function ClusterIcon({cluster}: {cluster: PinCluster}) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({colors}) => ({
   cluster: {

@@ -28,7 +28,7 @@ function MapContent() {
   const projectId = useCurrentProject().id;
   const {query, pins} = useProjectPins(projectId);
   const withoutPositionLink = (
-    <WithoutPositionLink count={query.data?.withoutPositionCount ?? 0} />
+    <WithoutPositionLink count={query.data?.withoutPositionIds.length ?? 0} />
   );
 
   if (!MapView) {

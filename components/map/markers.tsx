@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 
 import type {Pin} from '../../models/mapPins';
-import type {PinCluster} from '../../models/pinIndex';
+import {countPins, type PinCluster} from '../../models/pinClusters';
 import {isPositionInaccurate, toCountedOutcome} from '../../models/weld';
 import type {LocationFix} from '../../services/device/location';
 import type {MapCircle, MapMarker} from '../../services/device/mapView';
@@ -31,25 +31,19 @@ export function createPinMarker(pin: Pin, t: TFunction): MapMarker {
 }
 
 export function createClusterMarker(
-  cluster: PinCluster,
+  {lat, lng, pins}: PinCluster,
   t: TFunction,
 ): MapMarker {
-  const {clusterId, lat, lng, pinCount, counts} = cluster;
+  const counts = countPins(pins);
   const failedCount = counts.failed + counts.aborted;
   return {
-    key: [
-      clusterId,
-      counts.ok,
-      counts.failed,
-      counts.aborted,
-      counts.invalid,
-    ].join(' '),
+    key: [pins[0].id, ...Object.values(counts)].join(' '),
     lat,
     lng,
-    icon: <ClusterIcon cluster={cluster} />,
+    icon: <ClusterIcon {...counts} />,
     size: CLUSTER_SIZE,
     zIndex: failedCount > 0 ? Z_INDEXES.failure : Z_INDEXES.other,
-    accessibilityLabel: t('map.cluster', {pinCount, failedCount}),
+    accessibilityLabel: t('map.cluster', {pinCount: pins.length, failedCount}),
   };
 }
 

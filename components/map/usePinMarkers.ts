@@ -1,18 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 
-import type {Pin} from '../../models/mapPins';
+import {filterPinsInRegion, type Pin} from '../../models/mapPins';
 import {getZoom, getZoomedRegion} from '../../models/mapRegion';
 import {
-  getSplitZoom,
-  listClusterPins,
-  listVisiblePins,
-  updatePinIndex,
+  clusterPins,
+  findSplitZoom,
   type PinCluster,
-  type PinIndex,
-} from '../../models/pinIndex';
+} from '../../models/pinClusters';
 import type {MapRegion} from '../../services/device/mapView';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {
@@ -31,35 +28,37 @@ export function usePinMarkers(
   const navigation = useNavigation();
   const projectId = useCurrentProject().id;
   const {width} = useWindowDimensions();
-  const lastIndex = useRef<PinIndex | null>(null);
-  const index = useMemo(() => {
-    lastIndex.current = updatePinIndex(lastIndex.current, pins);
-    return lastIndex.current;
-  }, [pins]);
 
   return useMemo(() => {
+    const zoom = getZoom(region, width);
+
     function openCluster(cluster: PinCluster) {
-      const zoom = getSplitZoom(index, cluster);
-      if (zoom === null) {
-        const weldIds = listClusterPins(index, cluster).map(({id}) => id);
+      const splitZoom = findSplitZoom(cluster, zoom);
+      if (splitZoom === null) {
+        const weldIds = cluster.pins.map(({id}) => id);
         navigation.navigate('MapSpot', {projectId, weldIds});
       } else {
-        moveToRegion(getZoomedRegion(cluster, zoom, width));
+        moveToRegion(getZoomedRegion(cluster, splitZoom, width));
       }
     }
 
-    const visible = listVisiblePins(index, region, getZoom(region, width));
+    const clusters = clusterPins(filterPinsInRegion(pins, region), zoom);
+    const singlePins = clusters.flatMap(cluster =>
+      cluster.pins.length === 1 ? cluster.pins : [],
+    );
     const markers = [
-      ...visible.clusters.map(cluster => ({
-        ...createClusterMarker(cluster, t),
-        onPress: () => openCluster(cluster),
-      })),
-      ...visible.pins.map(pin => ({
+      ...clusters
+        .filter(cluster => cluster.pins.length > 1)
+        .map(cluster => ({
+          ...createClusterMarker(cluster, t),
+          onPress: () => openCluster(cluster),
+        })),
+      ...singlePins.map(pin => ({
         ...createPinMarker(pin, t),
         onPress: () =>
           navigation.navigate('WeldDetail', {projectId, weldId: pin.id}),
       })),
     ];
-    return {markers, circles: createAccuracyCircles(visible.pins)};
-  }, [index, region, width, moveToRegion, navigation, projectId, t]);
+    return {markers, circles: createAccuracyCircles(singlePins)};
+  }, [pins, region, width, moveToRegion, navigation, projectId, t]);
 }

@@ -5,19 +5,21 @@ import {listPins} from '../../models/mapPins';
 import {getPinsQuery} from '../../services/queries/welds';
 import {useServices} from '../ServicesContext';
 import {useQueuedWelds} from '../sync/useQueuedWelds';
+import {useFocusedValue} from '../useFocusedValue';
 
 /** The project's pins, with those of this phone's unsent welds. */
 export function useProjectPins(projectId: string) {
   const {api} = useServices();
   const query = useQuery(getPinsQuery(api, projectId));
-  const queuedWelds = useQueuedWelds(projectId);
+  const columns = useFocusedValue(query.data);
+  const queuedWelds = useFocusedValue(useQueuedWelds(projectId));
   const pins = useMemo(
     () =>
       listPins(
-        query.data,
+        columns,
         queuedWelds.map(({weld}) => weld),
       ),
-    [query.data, queuedWelds],
+    [columns, queuedWelds],
   );
   return {query, pins};
 }

@@ -56,6 +56,7 @@ export function useComponentSearch(search: string) {
   const components = (query.data ?? [])
     .filter(
       component =>
+        search === '' ||
         codeMatchIds.has(component.id) ||
         matchesComponent(component, getComponentName(component), search),
     )

@@ -1,11 +1,12 @@
 import {buildProject, buildWeld, PROJECT_ID} from '../../test/factories';
 import {createSyncHarness, type SyncHarness} from '../../test/syncHarness';
 import {ApiError} from '../api/ApiError';
-import {getProjectsQuery} from './projects';
+import {getProjectsQuery, purgeProject} from './projects';
 import {queryKeys} from './queryKeys';
 import {MAX_PERSISTED_QUERY_COUNT, WRITE_DELAY_MS} from './queryPersistence';
 
 const PINS_KEY = queryKeys.pins(PROJECT_ID);
+const LARGE_WRITE_DELAY_MS = 10_000;
 
 let phone: SyncHarness;
 
@@ -52,11 +53,36 @@ test('drops a value whose chunks come from different writes', async () => {
   const secondKey = getStoredKeys()[1];
   const oldChunk = items.get(secondKey);
   await storeQuery(PINS_KEY, 'b'.repeat(600_000));
+  await phone.clock.advanceTime(LARGE_WRITE_DELAY_MS);
   items.set(secondKey, oldChunk);
 
   await phone.restartApp();
 
   expect(readQuery(PINS_KEY)).toBeUndefined();
+});
+
+test('stores a large value once for changes in quick succession', async () => {
+  await storeQuery(PINS_KEY, 'a'.repeat(450_000));
+  const setItem = jest.spyOn(phone.device.storage.items, 'set');
+
+  for (const letter of 'bcd') {
+    await storeQuery(PINS_KEY, letter.repeat(450_000));
+  }
+  await phone.clock.advanceTime(LARGE_WRITE_DELAY_MS);
+
+  expect(
+    setItem.mock.calls.filter(([key]) => key.includes('pins')),
+  ).toHaveLength(1);
+});
+
+test('deletes a large value of a purged project without the longer delay', async () => {
+  await storeQuery(PINS_KEY, 'a'.repeat(600_000));
+  await storeQuery(PINS_KEY, 'b'.repeat(600_000));
+
+  purgeProject(phone.services.queryClient, PROJECT_ID);
+  await phone.clock.advanceTime(WRITE_DELAY_MS);
+
+  expect(getStoredKeys()).toEqual([]);
 });
 
 test('keeps the newest 200 welds of a list', async () => {

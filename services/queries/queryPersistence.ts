@@ -18,6 +18,8 @@ import {getScopeProjectId, isWeldDetailKey, queryKeys} from './queryKeys';
 const KEY_PREFIX = 'queries/';
 const FORMAT_VERSION = 1;
 export const WRITE_DELAY_MS = 1_000;
+/** A larger query waits longer, so that a run of uploads does not serialize all pins every second. */
+const MAX_WRITTEN_LENGTH_PER_MS = 100;
 export const MAX_PERSISTED_WELD_COUNT = 200;
 export const MAX_PERSISTED_QUERY_COUNT = 1_000;
 const MAX_PERSISTED_LENGTH = 24_000_000;
@@ -116,20 +118,30 @@ export function createQueryPersistence(
 
   function watchQueries(userId: string) {
     const storage = openStorage(userId);
-    const changedHashes = new Set<string>();
-    let cancelWrite: CancelTimer | null = null;
+    const writeTimers = new Map<string, CancelTimer>();
+    const writtenLengths = new Map<string, number>();
 
-    function writeChanges() {
-      cancelWrite = null;
-      for (const hash of changedHashes) {
-        void runInOrder('cache_write', () => {
-          const query = queryCache.get(hash);
-          return query?.state.data === undefined
-            ? storage.removeText(hash)
-            : storage.writeText(hash, serializeQuery(query));
-        });
+    function writeQuery(hash: string) {
+      const query = queryCache.get(hash);
+      if (query?.state.data === undefined) {
+        return storage.removeText(hash);
       }
-      changedHashes.clear();
+      const text = serializeQuery(query);
+      writtenLengths.set(hash, text.length);
+      return storage.writeText(hash, text);
+    }
+
+    function scheduleWrite(hash: string) {
+      const delayMs = Math.max(
+        WRITE_DELAY_MS,
+        (writtenLengths.get(hash) ?? 0) / MAX_WRITTEN_LENGTH_PER_MS,
+      );
+      writeTimers.get(hash)?.();
+      const cancelTimer = device.clock.setTimer(() => {
+        writeTimers.delete(hash);
+        void runInOrder('cache_write', () => writeQuery(hash));
+      }, delayMs);
+      writeTimers.set(hash, cancelTimer);
     }
 
     const unsubscribe = queryCache.subscribe(event => {
@@ -137,14 +149,21 @@ export function createQueryPersistence(
         event.type === 'removed' ||
         (event.type === 'updated' &&
           ['success', 'setState'].includes(event.action.type));
-      if (hasChanged && event.query.meta?.persist !== false) {
-        changedHashes.add(event.query.queryHash);
-        cancelWrite ??= device.clock.setTimer(writeChanges, WRITE_DELAY_MS);
+      const {meta, queryHash, state} = event.query;
+      if (!hasChanged || meta?.persist === false) {
+        return;
+      }
+      // Data that the user has lost access to must not wait for a long delay.
+      if (event.type === 'removed' || state.data === undefined) {
+        writtenLengths.delete(queryHash);
+        scheduleWrite(queryHash);
+      } else if (!writeTimers.has(queryHash)) {
+        scheduleWrite(queryHash);
       }
     });
     return () => {
       unsubscribe();
-      cancelWrite?.();
+      writeTimers.forEach(cancelTimer => cancelTimer());
     };
   }
 

@@ -78,9 +78,10 @@ test('does not reload the counts for a note', async () => {
   expect(getSummary).not.toHaveBeenCalled();
 });
 
-test('adds one pin for a weld and updates it when the weld is invalidated', () => {
+const pinsKey = queryKeys.pins(PROJECT_ID);
+
+function cacheEmptyPins() {
   const queryClient = createQueryClient();
-  const pinsKey = queryKeys.pins(PROJECT_ID);
   queryClient.setQueryData<Pins>(pinsKey, {
     barcodes: [],
     ids: [],
@@ -89,8 +90,26 @@ test('adds one pin for a weld and updates it when the weld is invalidated', () =
     accuraciesM: [],
     outcomes: [],
     barcodeIndexes: [],
-    withoutPositionCount: 0,
+    withoutPositionIds: [],
   });
+  return queryClient;
+}
+
+test('counts a weld without a position once, without reloading the pins', () => {
+  const queryClient = cacheEmptyPins();
+  const weld = buildWeld({lat: null, lng: null});
+
+  applyWeldUpdate(queryClient, weld);
+  applyWeldUpdate(queryClient, weld);
+
+  expect(queryClient.getQueryState(pinsKey)).toMatchObject({
+    data: {withoutPositionIds: [weld.id]},
+    isInvalidated: false,
+  });
+});
+
+test('adds one pin for a weld and updates it when the weld is invalidated', () => {
+  const queryClient = cacheEmptyPins();
 
   applyWeldUpdate(queryClient, newWeld);
   applyWeldUpdate(queryClient, {...newWeld, status: 'invalid'});

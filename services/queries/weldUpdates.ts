@@ -80,9 +80,6 @@ function updateCounts(queryClient: QueryClient, weld: Weld) {
   refreshQueries(queryClient, queryKeys.summary(projectId));
   refreshQueries(queryClient, queryKeys.statistics(projectId));
   refreshQueries(queryClient, queryKeys.componentLists(projectId));
-  if (weld.lat === null) {
-    refreshQueries(queryClient, queryKeys.pins(projectId));
-  }
 }
 
 function updateOverviews(queryClient: QueryClient, weld: Weld) {

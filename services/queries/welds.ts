@@ -99,6 +99,9 @@ export function getPinsQuery(api: Api, projectId: string) {
   return queryOptions({
     queryKey: queryKeys.pins(projectId),
     queryFn: () => api.welds.getPins(projectId),
+    // About 1 MB for 10,000 welds. Live events patch it and each new connection
+    // invalidates it, so opening the map or the wizard must not reload it.
+    staleTime: Infinity,
   });
 }
 

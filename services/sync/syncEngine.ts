@@ -2,7 +2,7 @@ import type {StoreApi} from 'zustand/vanilla';
 
 import {
   type CapturedWeld,
-  getUnsentItems,
+  countUnsentUploads,
   type QueueItem,
 } from '../../models/syncQueue';
 import type {Device} from '../device/Device';
@@ -174,7 +174,7 @@ export function countUnsentItems(
   return entries
     .filter(({input}) => !projectId || input.projectId === projectId)
     .reduce(
-      (count, entry) => count + getUnsentItems(entry).length,
+      (count, entry) => count + countUnsentUploads(entry),
       projectId ? 0 : unreadableIds.length + Number(hasLoadFailed),
     );
 }

@@ -5,9 +5,9 @@ import {getRetryDelayMs} from '../../models/retrySchedule';
 import {
   applyServerWeld,
   countSentPhotos,
+  countUnsentUploads,
   findNextItem,
   getItems,
-  getUnsentItems,
   mapUploads,
   PENDING_UPLOAD,
   type QueuedPhoto,
@@ -209,10 +209,9 @@ export function createUploader(
       .getState()
       .entries.find(
         entry =>
-          entry.upload.state === 'synced' &&
+          countUnsentUploads(entry) === 0 &&
           !finishingIds.has(entry.id) &&
-          !activeIds.includes(entry.id) &&
-          getUnsentItems(entry).length === 0,
+          !activeIds.includes(entry.id),
       );
   }
 

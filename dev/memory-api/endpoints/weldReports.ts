@@ -176,7 +176,9 @@ export function createMemoryWeldReports({
           accuraciesM: pins.map(pin => pin.gpsAccuracyM),
           outcomes: pins.map(getPinOutcome),
           barcodeIndexes: pins.map(pin => barcodes.indexOf(pin.barcode)),
-          withoutPositionCount: welds.length - pins.length,
+          withoutPositionIds: welds
+            .filter(({lat}) => lat === null)
+            .map(({id}) => id),
         };
       }),
     getSummary: projectId =>

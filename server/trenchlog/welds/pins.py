@@ -23,7 +23,7 @@ SELECT_PINS_JSON = text("""
             coalesce(array_agg(outcome) FILTER (WHERE lat IS NOT NULL), '{}') AS outcomes,
             coalesce(array_agg(barcode_index) FILTER (WHERE lat IS NOT NULL), '{}')
                 AS "barcodeIndexes",
-            count(*) FILTER (WHERE lat IS NULL) AS "withoutPositionCount",
+            coalesce(array_agg(welds.id) FILTER (WHERE lat IS NULL), '{}') AS "withoutPositionIds",
             ARRAY(SELECT barcode FROM indexed_components ORDER BY barcode_index) AS barcodes
         FROM welds JOIN indexed_components ON indexed_components.id = welds.component_id
         WHERE welds.project_id = :project_id

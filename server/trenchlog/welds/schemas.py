@@ -131,4 +131,4 @@ class Pins(Schema):
     accuracies_m: list[float | None]
     outcomes: list[Outcome]
     barcode_indexes: list[int] = Field(description="Indexes into `barcodes`.")
-    without_position_count: int
+    without_position_ids: list[UUID] = Field(description="The remaining welds.")
