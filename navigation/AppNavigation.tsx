@@ -18,7 +18,7 @@ import {
 } from '../components/ServicesContext';
 import {useTheme} from '../stylesheets/theme';
 import {darkColors, lightColors} from '../stylesheets/tokens';
-import {useDeepLinks, type DeepLinks} from './deepLinks';
+import {useDeepLinks, useHasPendingInvite, type DeepLinks} from './deepLinks';
 import {RootNavigator} from './RootNavigator';
 
 const lightTheme: Theme = {
@@ -35,13 +35,17 @@ export function AppNavigation() {
   const {status} = useSession();
   const deepLinks = useDeepLinks();
   if (status === 'signedOut') {
-    return <SignInScreen />;
+    return <SignIn deepLinks={deepLinks} />;
   }
   return (
     <UserServicesProvider fallback={<LaunchScreen />}>
       <UserNavigation deepLinks={deepLinks} />
     </UserServicesProvider>
   );
+}
+
+function SignIn({deepLinks}: {deepLinks: DeepLinks}) {
+  return <SignInScreen hasPendingInvite={useHasPendingInvite(deepLinks)} />;
 }
 
 function UserNavigation({deepLinks}: {deepLinks: DeepLinks}) {

@@ -4,21 +4,25 @@ import {Linking} from 'react-native';
 
 import type {RootStackParams} from './routes';
 
+const INVITE_PATH = 'invite';
+
 function createDeepLinks() {
   let pendingUrl: Promise<string | null> | string | null =
     Linking.getInitialURL();
+  const getPendingUrl = () => pendingUrl;
 
   const linking: LinkingOptions<RootStackParams> = {
     prefixes: ['trenchlog://'],
     config: {
       initialRouteName: 'Projects',
-      screens: {AcceptInvite: 'invite/:token'},
+      screens: {AcceptInvite: `${INVITE_PATH}/:token`},
     },
-    getInitialURL: () => pendingUrl,
+    getInitialURL: getPendingUrl,
   };
 
   return {
     linking,
+    getPendingUrl,
     watchUrls() {
       const subscription = Linking.addEventListener('url', ({url}) => {
         pendingUrl = url;
@@ -44,4 +48,17 @@ export function useDeepLinks(): DeepLinks {
   const [deepLinks] = useState(createDeepLinks);
   useEffect(() => deepLinks.watchUrls(), [deepLinks]);
   return deepLinks;
+}
+
+/** Whether an invite link waits for the sign-in. */
+export function useHasPendingInvite({getPendingUrl}: DeepLinks): boolean {
+  const [url, setUrl] = useState<string | null>(null);
+  useEffect(() => {
+    void Promise.resolve(getPendingUrl()).then(setUrl);
+    const subscription = Linking.addEventListener('url', event =>
+      setUrl(event.url),
+    );
+    return () => subscription.remove();
+  }, [getPendingUrl]);
+  return url?.includes(`/${INVITE_PATH}/`) ?? false;
 }

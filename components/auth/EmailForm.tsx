@@ -10,14 +10,19 @@ import {Button} from '../ui/Button';
 import {EmailField} from '../ui/EmailField';
 import {Text} from '../ui/Text';
 
-type Props = {initialEmail: string; onCodeSent: (email: string) => void};
+type Props = {
+  initialEmail: string;
+  hasPendingInvite: boolean;
+  onCodeSent: (email: string) => void;
+};
 
-export function EmailForm({initialEmail, onCodeSent}: Props) {
+export function EmailForm({initialEmail, hasPendingInvite, onCodeSent}: Props) {
   const {t} = useTranslation();
   const getErrorText = useErrorText();
   const {session} = useServices();
   const state = useSession();
   const isExpired = state.status === 'signedOut' && state.isExpired;
+  const introKey = hasPendingInvite ? 'auth.inviteIntro' : 'auth.intro';
   const [text, setText] = useState(initialEmail);
   const [error, setError] = useState<string>();
   const request = useMutation({
@@ -41,7 +46,7 @@ export function EmailForm({initialEmail, onCodeSent}: Props) {
           {t('auth.title')}
         </Text>
         <Text color="secondary">
-          {t(isExpired ? 'sync.sessionExpired' : 'auth.intro')}
+          {t(isExpired ? 'sync.sessionExpired' : introKey)}
         </Text>
       </View>
       <EmailField

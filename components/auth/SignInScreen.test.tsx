@@ -26,7 +26,9 @@ test('names the problem with an incomplete email address', async () => {
 
   submitEmail('jonas@example');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Enter an email address/);
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /Enter one email address/,
+  );
 });
 
 test('keeps the address and says why when the server cannot be reached', async () => {

@@ -9,7 +9,7 @@ import {Text} from '../ui/Text';
 import {CodeForm} from './CodeForm';
 import {EmailForm} from './EmailForm';
 
-export function SignInScreen() {
+export function SignInScreen({hasPendingInvite}: {hasPendingInvite: boolean}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -51,7 +51,11 @@ export function SignInScreen() {
               onChangeEmail={() => setIsCodeSent(false)}
             />
           ) : (
-            <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
+            <EmailForm
+              initialEmail={email}
+              hasPendingInvite={hasPendingInvite}
+              onCodeSent={showCodeForm}
+            />
           )}
         </View>
       </ScrollView>

@@ -21,14 +21,15 @@ export function useSaveWeld(draft: Draft, onSaved: () => void) {
       setStatus('failed');
       return;
     }
-    const weldNo = draft.record?.unitWeldNo;
     haptics.triggerHaptic('success');
-    showBanner({
-      tone: 'ok',
-      message: isOnline
-        ? t('wizard.review.saved', {weldNo})
-        : t('wizard.review.savedOffline', {weldNo}),
-    });
+    // Online, the upload's own banner follows within moments.
+    if (!isOnline) {
+      const weldNo = draft.record?.unitWeldNo;
+      showBanner({
+        tone: 'ok',
+        message: t('wizard.review.savedOffline', {weldNo}),
+      });
+    }
     onSaved();
   }
 

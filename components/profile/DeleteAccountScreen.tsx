@@ -31,7 +31,7 @@ export function DeleteAccountScreen() {
   const namesWithoutSuccessor = projects
     .filter(({id}) => successors[id] === undefined)
     .map(({name}) => name);
-  const hasUnsentWork = useUnsentWork().itemCount > 0;
+  const hasUnsentWork = useUnsentWork().weldCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const header = <Header title={t('deletion.title')} />;
 

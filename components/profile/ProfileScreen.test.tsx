@@ -44,14 +44,14 @@ describe('profile', () => {
     expect(getStatus(services)).toBe('signedOut');
   });
 
-  test('warns with the count of unsent items before signing out', async () => {
+  test('warns with the count of unsent welds before signing out', async () => {
     const rendered = await renderScreen(<ProfileScreen />);
     await queueUnsentWeld(rendered);
 
     await pressButton('Sign out');
 
     expect(
-      screen.getByText('2 items on this phone are not sent yet'),
+      screen.getByText('1 weld on this phone is not fully sent'),
     ).toBeOnTheScreen();
     expect(getStatus(rendered.services)).toBe('signedIn');
   });
@@ -78,14 +78,14 @@ describe('deletion', () => {
     expect(getStatus(services)).toBe('signedIn');
   });
 
-  test('is blocked until unsent items are discarded', async () => {
+  test('is blocked until unsent welds are discarded', async () => {
     const rendered = await renderScreen(<DeleteAccountScreen />);
     const findSubmit = () =>
       screen.findByRole('button', {name: 'Request deletion'});
     await queueUnsentWeld(rendered);
     expect(await findSubmit()).toBeDisabled();
 
-    await pressButton('Discard unsent items');
+    await pressButton('Discard unsent welds');
     await pressButton('Discard');
 
     expect(await findSubmit()).toBeEnabled();

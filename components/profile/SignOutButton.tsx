@@ -13,7 +13,7 @@ type Props = {label?: string; variant?: 'primary' | 'secondary'};
 export function SignOutButton({label, variant = 'secondary'}: Props) {
   const {t} = useTranslation();
   const {session} = useServices();
-  const unsentCount = useUnsentWork().itemCount;
+  const unsentCount = useUnsentWork().weldCount;
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   return (
     <>
@@ -27,7 +27,7 @@ export function SignOutButton({label, variant = 'secondary'}: Props) {
       />
       {isWarningOpen && (
         <Dialog
-          title={t('team.unsentItems', {count: unsentCount})}
+          title={t('sync.unsentWelds', {count: unsentCount})}
           message={t('profile.signOutUnsent')}
           confirmLabel={t('profile.signOutAnyway')}
           cancelLabel={t('profile.staySignedIn')}

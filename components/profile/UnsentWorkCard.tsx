@@ -14,12 +14,12 @@ import {useUnsentWork} from './useUnsentWork';
 export function UnsentWorkCard() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {itemCount, discardAll} = useUnsentWork();
+  const {weldCount, discardAll} = useUnsentWork();
   const [isConfirming, setIsConfirming] = useState(false);
   const discard = useMutation({mutationFn: discardAll});
   return (
     <Card tone="warning" style={styles.card}>
-      <Text variant="strong">{t('team.unsentItems', {count: itemCount})}</Text>
+      <Text variant="strong">{t('sync.unsentWelds', {count: weldCount})}</Text>
       <Text variant="detail">{t('deletion.unsentMessage')}</Text>
       <Button
         isCompact

@@ -8,7 +8,7 @@ export function useUnsentWork() {
   const unfinishedDraft = useUnfinishedDraft();
   const queuedCount = useUnsentCount();
   return {
-    itemCount: queuedCount + (unfinishedDraft ? 1 : 0),
+    weldCount: queuedCount + (unfinishedDraft ? 1 : 0),
     async discardAll() {
       await sync.discardAll();
       if (unfinishedDraft) {

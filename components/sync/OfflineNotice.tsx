@@ -9,7 +9,7 @@ import {useUnsentCount} from './useUnsentCount';
 export function OfflineNotice() {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const hasUnsentItems = useUnsentCount() > 0;
+  const hasUnsentWelds = useUnsentCount() > 0;
   if (isOnline) {
     return null;
   }
@@ -18,7 +18,7 @@ export function OfflineNotice() {
       isStrip
       tone="warning"
       icon={CloudOff}
-      message={t(hasUnsentItems ? 'sync.offlineWithUnsent' : 'sync.offline')}
+      message={t(hasUnsentWelds ? 'sync.offlineWithUnsent' : 'sync.offline')}
     />
   );
 }

@@ -42,7 +42,7 @@ export function QueueSummary({entries}: {entries: QueueEntry[]}) {
         position: Math.min(sentItemCount + 1, totalCount),
         total: totalCount,
       })
-    : t('sync.toSend', {count: items.length});
+    : t('sync.weldsToSend', {count: entries.length});
 
   return (
     <Card style={styles.card}>

@@ -6,7 +6,7 @@ import {renderScreen} from '../../test/renderScreen';
 import {createTestEnvironment} from '../../test/testEnvironment';
 import {SyncBadge} from './SyncBadge';
 
-test('counts the unsent record and photos for their project only', async () => {
+test('counts an unsent weld with two photos once, for its project only', async () => {
   const {device, setOnline, userServices} = await renderScreen(
     <>
       <SyncBadge projectId={PROJECT_ID} />
@@ -18,7 +18,7 @@ test('counts the unsent record and photos for their project only', async () => {
 
   await act(() => userServices.sync.enqueueWeld(weld));
 
-  expect(screen.getByText('3 to send')).toBeOnTheScreen();
+  expect(screen.getByText('1 to send')).toBeOnTheScreen();
   expect(screen.getByText('Synced')).toBeOnTheScreen();
 });
 

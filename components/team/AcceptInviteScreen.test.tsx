@@ -45,6 +45,14 @@ test('opens the project after accepting from a link', async () => {
   expect(await screen.findByRole('tab', {name: 'Team'})).toBeOnTheScreen();
 });
 
+test('says which address to sign in with when a link opens signed out', async () => {
+  const {environment, url} = await createInvitedUser({}, {isSignedIn: false});
+
+  await launchFromUrl(environment, url);
+
+  expect(await screen.findByText(/^To accept your invite/)).toBeOnTheScreen();
+});
+
 test('opens a link that arrives while the app is running', async () => {
   const {environment, url} = await createInvitedUser();
   await renderApp(environment);

@@ -54,7 +54,7 @@ export function CompleteDialog({onClose}: {onClose: () => void}) {
         icon={Smartphone}
         title={
           unsentCount > 0
-            ? t('team.unsentItems', {count: unsentCount})
+            ? t('sync.unsentWelds', {count: unsentCount})
             : undefined
         }
         message={t('completion.unsentReminder')}

@@ -75,7 +75,7 @@ function LeaveDialog({onClose}: {onClose: () => void}) {
         <Notice
           tone="warning"
           icon={CloudUpload}
-          title={t('team.unsentItems', {count: unsentCount})}
+          title={t('sync.unsentWelds', {count: unsentCount})}
           message={t('team.leaveUnsent')}
         />
       )}

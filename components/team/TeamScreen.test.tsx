@@ -112,7 +112,7 @@ describe('invites', () => {
   });
 
   test.each([
-    ['ines@', /Enter an email address/],
+    ['ines@', /Enter one email address/],
     ['jonas@example.com', /already a member/],
   ])('refuses %s and keeps the text', async (email, expectedMessage) => {
     await openTeam(await createEnvironment());

@@ -2,7 +2,7 @@ import {captureWeld, USER_ID} from '../../test/factories';
 import {flushPromises} from '../../test/fakes/manualClock';
 import {createSyncHarness, type SyncHarness} from '../../test/syncHarness';
 import {getQueuedPhotoFile} from './photoFiles';
-import {countUnsentItems} from './syncEngine';
+import {countUnsentWelds} from './syncEngine';
 
 const getWeldKey = weld => `queue/${USER_ID}/weld/${weld.id}`;
 
@@ -147,7 +147,7 @@ describe.each([
 
   test('keeps it, counts it as unsent and reports it', () => {
     expect(phone.device.storage.items.has(getWeldKey(damaged))).toBe(true);
-    expect(countUnsentItems(phone.sync.store.getState())).toBe(1);
+    expect(countUnsentWelds(phone.sync.store.getState())).toBe(1);
     expect(phone.device.crashReporter.failures).toContainEqual({
       area: 'storage',
       code: 'queue_entry_unreadable',
@@ -166,7 +166,7 @@ describe('when storage cannot be listed', () => {
   });
 
   test('does not count the queue as empty', () => {
-    expect(countUnsentItems(phone.sync.store.getState())).toBeGreaterThan(0);
+    expect(countUnsentWelds(phone.sync.store.getState())).toBeGreaterThan(0);
   });
 
   test('uploads the weld once storage works again', async () => {

@@ -164,17 +164,18 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 }
 
 /**
- * Counts records and photos. An unreadable entry or queue counts as one item of
- * no known project, so that it is never taken for an empty queue.
+ * Counts the welds with an unsent record or photo. An unreadable entry or queue
+ * counts as one weld of no known project, so that it is never taken for an empty queue.
  */
-export function countUnsentItems(
+export function countUnsentWelds(
   {entries, hasLoadFailed, unreadableIds}: QueueState,
   projectId?: string,
 ): number {
-  return entries
-    .filter(({input}) => !projectId || input.projectId === projectId)
-    .reduce(
-      (count, entry) => count + countUnsentUploads(entry),
-      projectId ? 0 : unreadableIds.length + Number(hasLoadFailed),
-    );
+  const unsentEntries = entries.filter(
+    entry =>
+      (!projectId || entry.input.projectId === projectId) &&
+      countUnsentUploads(entry) > 0,
+  );
+  const unreadableCount = unreadableIds.length + Number(hasLoadFailed);
+  return unsentEntries.length + (projectId ? 0 : unreadableCount);
 }

@@ -64,7 +64,7 @@ test('acceptance 6: a weld saved offline is local, then syncs once', async ({
   await phone.panel.setNetwork('online');
 
   await expect(
-    phone.getButton(/1248.*(On this phone|Uploading|Not sent)/),
+    phone.getButton(/1248.*(On this phone|Sending|Not sent)/),
   ).toBeHidden();
   await expect(phone.getButton(/1248/)).toHaveCount(1);
   await phone.pressButton(/1248/);

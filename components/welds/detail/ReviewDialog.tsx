@@ -12,7 +12,6 @@ import {useErrorText} from '../../../translation/useErrorText';
 import {useServices} from '../../ServicesContext';
 import {Dialog} from '../../ui/Dialog';
 import {FormTextField} from '../../ui/FormTextField';
-import {showBanner} from '../../ui/showBanner';
 import {createRequiredTextSchema} from '../../ui/textSchemas';
 
 export type ReviewKind = WeldHistoryEntry['kind'];
@@ -44,7 +43,6 @@ export function ReviewDialog({kind, weld, onClose}: Props) {
         : api.welds.invalidateWeld(weld.id, text),
     onSuccess(detail) {
       applyWeldUpdate(queryClient, detail);
-      showBanner({tone: 'ok', message: t(`weldDetail.${kind}.saved`)});
       onClose();
     },
   });

@@ -2,6 +2,8 @@ export const auth = {
   tagline: 'Jede Schweißung dokumentiert,\nbevor der Graben zu ist.',
   title: 'Anmelden oder registrieren',
   intro: 'Sie erhalten einen Code per E-Mail. Ein Passwort brauchen Sie nicht.',
+  inviteIntro:
+    'Geben Sie die Adresse ein, an die Ihre Einladung ging. Sie erhalten einen Code per E-Mail.',
   sendCode: 'Code senden',
   codeTitle: 'Code eingeben',
   codeSent: 'Wir haben 6 Ziffern an {{email}} gesendet.',

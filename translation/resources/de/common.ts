@@ -32,7 +32,7 @@ export const common = {
     welder: 'Schweißer',
     viewer: 'Lesezugriff',
   },
-  invalidEmail: 'Geben Sie eine E-Mail-Adresse wie name@firma.de ein.',
+  invalidEmail: 'Geben Sie genau eine E-Mail-Adresse ein, etwa name@firma.de.',
   crashTitle: 'Etwas ist schiefgelaufen',
   crashMessage:
     'Ihre gespeicherten Schweißungen und die laufende Schweißung sind auf diesem Telefon gesichert.',

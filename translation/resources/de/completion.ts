@@ -3,17 +3,17 @@ export const completion = {
   completeTitle: 'Projekt abschließen?',
   completeMessage:
     'Das Projekt wird schreibgeschützt. Alle können es weiter lesen und exportieren, und Sie können es wieder öffnen.',
-  allPhotosReceived: 'Zu keiner empfangenen Schweißung fehlt ein Foto.',
+  allPhotosReceived: 'Alle bisher empfangenen Schweißungen haben ihre Fotos.',
   missingPhotos_one: '{{count, number}} Foto noch nicht empfangen',
   missingPhotos_other: '{{count, number}} Fotos noch nicht empfangen',
-  incompleteWeld: 'Naht {{weldNo}}, {{name}}: {{received}} von {{total}}',
+  incompleteWeld: 'Nr. {{weldNo}}, {{name}}: {{received}} von {{total}}',
   moreWelds_one: 'und {{count, number}} weitere Schweißung',
   moreWelds_other: 'und {{count, number}} weitere Schweißungen',
   checkFailed: 'Es ließ sich nicht prüfen, ob alle Fotos angekommen sind.',
   unsentReminder:
-    'Auf Telefonen können noch ungesendete Schweißungen liegen. Lassen Sie Ihr Team zuerst synchronisieren: Ein abgeschlossenes Projekt nimmt nichts mehr an.',
+    'Auf Telefonen können noch ungesendete Schweißungen liegen. Lassen Sie diese zuerst senden: Ein abgeschlossenes Projekt nimmt nichts mehr an.',
   readOnly: 'Abgeschlossen am {{date}}. Nur Lesen und Exportieren.',
-  reopen: 'Öffnen',
+  reopen: 'Wieder öffnen',
   reopenProject: 'Projekt wieder öffnen',
   reopenTitle: 'Projekt wieder öffnen?',
   reopenMessage:

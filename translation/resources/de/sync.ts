@@ -2,6 +2,12 @@ export const sync = {
   title: 'Warteschlange',
   titleWithCount: 'Warteschlange, {{count, number}} zu senden',
   toSend: '{{count, number}} zu senden',
+  weldsToSend_one: '{{count, number}} Schweißung zu senden',
+  weldsToSend_other: '{{count, number}} Schweißungen zu senden',
+  unsentWelds_one:
+    '{{count, number}} Schweißung auf diesem Telefon ist nicht vollständig gesendet',
+  unsentWelds_other:
+    '{{count, number}} Schweißungen auf diesem Telefon sind nicht vollständig gesendet',
   sending: 'Wird gesendet',
   offline: 'Offline. Sie sehen, was auf diesem Telefon gespeichert ist.',
   offlineWithUnsent:
@@ -83,8 +89,8 @@ export const sync = {
     failedTitle: 'Noch nicht gesendet',
     failed:
       'Alles ist auf diesem Telefon gesichert. Die App versucht es weiter.',
-    rejectedTitle: 'Eine Übertragung wurde abgelehnt',
+    rejectedTitle: 'Eine Schweißung ließ sich nicht senden',
     rejected:
-      'Die Daten bleiben auf diesem Telefon. In der Warteschlange steht, was zu tun ist.',
+      'Sie bleibt auf diesem Telefon. In der Warteschlange steht, was zu tun ist.',
   },
 };

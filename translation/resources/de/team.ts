@@ -29,8 +29,4 @@ export const team = {
   leaveUnsent: 'Danach lässt sich nichts mehr an dieses Projekt senden.',
   leaveConfirm: 'Verlassen',
   left: 'Sie haben {{project}} verlassen.',
-  unsentItems_one:
-    '{{count, number}} Eintrag auf diesem Telefon ist noch nicht gesendet',
-  unsentItems_other:
-    '{{count, number}} Einträge auf diesem Telefon sind noch nicht gesendet',
 };

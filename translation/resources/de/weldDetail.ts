@@ -64,7 +64,6 @@ export const weldDetail = {
     label: 'Notiz',
     required: 'Geben Sie eine Notiz ein.',
     confirm: 'Notiz speichern',
-    saved: 'Notiz gespeichert',
   },
   invalidation: {
     action: 'Als ungültig markieren',
@@ -74,6 +73,5 @@ export const weldDetail = {
     label: 'Grund',
     required: 'Geben Sie den Grund ein.',
     confirm: 'Ungültig markieren',
-    saved: 'Schweißung als ungültig markiert',
   },
 };

@@ -224,9 +224,8 @@ export const wizard = {
     change: 'Ändern',
     changePosition: 'Position ändern',
     save: 'Schweißung speichern',
-    saved: 'Schweißung {{weldNo}} gespeichert.',
     savedOffline:
-      'Schweißung {{weldNo}} ist auf diesem Telefon gespeichert. Sie wird gesendet, sobald Sie online sind.',
+      'Schweißung {{weldNo}} ist auf diesem Telefon gespeichert. Sie wird gesendet, sobald Sie Empfang haben.',
     saveFailed:
       'Nicht gespeichert, weil der Speicher des Telefons voll ist. Ihre Schweißung ist noch da. Geben Sie Speicher frei und speichern Sie erneut.',
   },

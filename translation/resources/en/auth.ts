@@ -2,6 +2,8 @@ export const auth = {
   tagline: 'Every weld on record\nbefore the trench closes.',
   title: 'Sign in or sign up',
   intro: 'We email you a code. No password needed.',
+  inviteIntro:
+    'To accept your invite, enter the address that received it. We email you a code.',
   sendCode: 'Send code',
   codeTitle: 'Enter your code',
   codeSent: 'We sent 6 digits to {{email}}.',

@@ -28,7 +28,7 @@ export const common = {
   email: 'Email',
   emailPlaceholder: 'name@company.com',
   roles: {manager: 'Manager', welder: 'Welder', viewer: 'Viewer'},
-  invalidEmail: 'Enter an email address like name@company.com.',
+  invalidEmail: 'Enter one email address, like name@company.com.',
   crashTitle: 'Something went wrong',
   crashMessage:
     'Your saved welds and the weld in progress are safe on this phone.',

@@ -19,9 +19,9 @@ export const deletion = {
   withoutSuccessor:
     'Without another manager, the project is marked completed when your data is erased, and nobody can reopen it. Its members can still read and export it.',
   unsentMessage: 'Send or discard your unsent welds and photos first.',
-  openQueue: 'Open sync queue',
-  discardUnsent: 'Discard unsent items',
-  discardTitle: 'Discard all unsent items?',
+  openQueue: 'Open the sync queue',
+  discardUnsent: 'Discard unsent welds',
+  discardTitle: 'Discard all unsent welds?',
   discardMessage:
     'These welds and photos exist only on this phone. They will be missing from the construction record for good.',
   submit: 'Request deletion',

@@ -2,9 +2,13 @@ export const sync = {
   title: 'Sync queue',
   titleWithCount: 'Sync queue, {{count, number}} to send',
   toSend: '{{count, number}} to send',
+  weldsToSend_one: '{{count, number}} weld to send',
+  weldsToSend_other: '{{count, number}} welds to send',
+  unsentWelds_one: '{{count, number}} weld on this phone is not fully sent',
+  unsentWelds_other: '{{count, number}} welds on this phone are not fully sent',
   sending: 'Sending',
   offline: 'Offline. You see what is saved on this phone.',
-  offlineWithUnsent: 'Offline. Your welds are sent when you have signal again.',
+  offlineWithUnsent: 'Offline. Welds are sent once you have signal.',
   sessionExpired:
     'Your sign-in has ended. Sign in again with the same email, and any unsent welds are sent.',
   emptyTitle: 'Nothing to send',
@@ -77,7 +81,7 @@ export const sync = {
     synced_other: '{{count, number}} welds synced',
     failedTitle: 'Not sent yet',
     failed: 'Everything is safe on this phone. The app keeps trying.',
-    rejectedTitle: 'An upload was not accepted',
+    rejectedTitle: 'A weld could not be sent',
     rejected: 'It stays on this phone. The Sync queue says what to do.',
   },
 };

@@ -28,6 +28,4 @@ export const team = {
   leaveUnsent: 'Once you have left, nothing more can be sent to this project.',
   leaveConfirm: 'Leave',
   left: 'You have left {{project}}.',
-  unsentItems_one: '{{count, number}} item on this phone is not sent yet',
-  unsentItems_other: '{{count, number}} items on this phone are not sent yet',
 };

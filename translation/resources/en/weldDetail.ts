@@ -62,7 +62,6 @@ export const weldDetail = {
     label: 'Note',
     required: 'Enter a note.',
     confirm: 'Save note',
-    saved: 'Note saved',
   },
   invalidation: {
     action: 'Mark as invalid',
@@ -72,6 +71,5 @@ export const weldDetail = {
     label: 'Reason',
     required: 'Enter the reason.',
     confirm: 'Mark invalid',
-    saved: 'Weld marked invalid',
   },
 };

@@ -16,7 +16,7 @@ export const welds = {
   },
   syncStates: {
     local: 'On this phone',
-    uploading: 'Uploading',
+    uploading: 'Sending',
     error: 'Not sent',
     synced: 'Synced',
   },

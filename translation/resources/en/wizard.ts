@@ -214,9 +214,8 @@ export const wizard = {
     change: 'Change',
     changePosition: 'Change position',
     save: 'Save weld',
-    saved: 'Weld {{weldNo}} saved.',
     savedOffline:
-      'Weld {{weldNo}} saved on this phone. It uploads when you are online.',
+      'Weld {{weldNo}} saved on this phone. It is sent once you have signal.',
     saveFailed:
       'Not saved, because the phone’s storage is full. Your weld is still here. Free up space and save again.',
   },
