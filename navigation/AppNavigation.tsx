@@ -16,6 +16,7 @@ import {
   useServices,
   useSession,
 } from '../components/ServicesContext';
+import {OverlayHost} from '../components/ui/OverlayHost';
 import {useTheme} from '../stylesheets/theme';
 import {darkColors, lightColors} from '../stylesheets/tokens';
 import {useDeepLinks, useHasPendingInvite, type DeepLinks} from './deepLinks';
@@ -33,13 +34,18 @@ const darkTheme: Theme = {
 /** Shows sign-in, the first profile or the app, depending on the session. */
 export function AppNavigation() {
   const {status} = useSession();
+  const {crashReporter} = useServices().device;
   const deepLinks = useDeepLinks();
   if (status === 'signedOut') {
     return <SignIn deepLinks={deepLinks} />;
   }
   return (
     <UserServicesProvider fallback={<LaunchScreen />}>
-      <UserNavigation deepLinks={deepLinks} />
+      <ErrorBoundary crashReporter={crashReporter}>
+        <OverlayHost>
+          <UserNavigation deepLinks={deepLinks} />
+        </OverlayHost>
+      </ErrorBoundary>
     </UserServicesProvider>
   );
 }
@@ -51,7 +57,6 @@ function SignIn({deepLinks}: {deepLinks: DeepLinks}) {
 function UserNavigation({deepLinks}: {deepLinks: DeepLinks}) {
   const {isDark} = useTheme();
   const {deletionRequestedAt, displayName} = useCurrentUser();
-  const {crashReporter} = useServices().device;
   if (deletionRequestedAt !== null) {
     return <KeepAccountScreen requestedAt={deletionRequestedAt} />;
   }
@@ -59,15 +64,13 @@ function UserNavigation({deepLinks}: {deepLinks: DeepLinks}) {
     return <ProfileSetupScreen />;
   }
   return (
-    <ErrorBoundary crashReporter={crashReporter}>
-      <NavigationContainer
-        theme={isDark ? darkTheme : lightTheme}
-        linking={deepLinks.linking}
-        fallback={<LaunchScreen />}
-        onStateChange={deepLinks.forgetHandledUrl}
-      >
-        <RootNavigator />
-      </NavigationContainer>
-    </ErrorBoundary>
+    <NavigationContainer
+      theme={isDark ? darkTheme : lightTheme}
+      linking={deepLinks.linking}
+      fallback={<LaunchScreen />}
+      onStateChange={deepLinks.forgetHandledUrl}
+    >
+      <RootNavigator />
+    </NavigationContainer>
   );
 }

@@ -22,6 +22,12 @@ import type {RootStackParams} from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+const STACK_OPTIONS = {
+  headerShown: false,
+  // iOS 26 would go back on a swipe anywhere, competing with the map and the weld pager.
+  fullScreenGestureEnabled: false,
+};
+
 /** For self-contained tasks. A native modal would cover the in-app banners. */
 const TASK_OPTIONS = {
   animation: 'slide_from_bottom',
@@ -32,7 +38,7 @@ const TASK_OPTIONS = {
 export function RootNavigator() {
   useSyncBanners();
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Projects" component={ProjectsTabs} />
       <Stack.Screen name="Project" component={ProjectTabs} />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />

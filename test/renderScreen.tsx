@@ -11,6 +11,7 @@ import {
   useUserServices,
 } from '../components/ServicesContext';
 import {BannerHost} from '../components/ui/BannerHost';
+import {OverlayHost} from '../components/ui/OverlayHost';
 import {createServices} from '../services/createServices';
 import type {UserServices} from '../services/createUserServices';
 import {initTranslation} from '../translation';
@@ -50,17 +51,19 @@ export async function renderScreen(
     <GestureHandlerRootView>
       <ServicesProvider services={services}>
         <UserServicesProvider>
-          <NavigationContainer
-            onUnhandledAction={action => unhandledActions.push(action)}
-          >
-            <Stack.Navigator screenOptions={{headerShown: false}}>
-              <Stack.Screen
-                name="ScreenUnderTest"
-                component={ScreenUnderTest}
-                initialParams={params}
-              />
-            </Stack.Navigator>
-          </NavigationContainer>
+          <OverlayHost>
+            <NavigationContainer
+              onUnhandledAction={action => unhandledActions.push(action)}
+            >
+              <Stack.Navigator screenOptions={{headerShown: false}}>
+                <Stack.Screen
+                  name="ScreenUnderTest"
+                  component={ScreenUnderTest}
+                  initialParams={params}
+                />
+              </Stack.Navigator>
+            </NavigationContainer>
+          </OverlayHost>
         </UserServicesProvider>
         <BannerHost />
       </ServicesProvider>

@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -11,6 +10,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles} from '../../stylesheets/theme';
+import {ModalLayer} from './OverlayHost';
 
 type Props = {
   /** Names the panel for screen readers. */
@@ -26,13 +26,7 @@ export function Overlay({label, position, onDismiss, children}: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
+    <ModalLayer label={label} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           role="button"
@@ -54,7 +48,7 @@ export function Overlay({label, position, onDismiss, children}: Props) {
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Notifier} from 'react-native-notifier';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStore} from 'zustand/vanilla';
 
 import {
   FLOATING_SHADOW,
@@ -29,17 +30,24 @@ const HEADER_HEIGHT = 56;
 
 type BannerProps = {tone: Tone; title?: string; message: string};
 
+/** The newest banner, until it has left the screen. */
+export const currentBanner = createStore<BannerProps | null>(() => null);
+
 /** Shows a short message that disappears by itself. */
 export function showBanner(banner: BannerProps) {
   AccessibilityInfo.announceForAccessibility(
     [banner.title, banner.message].join(' '),
   );
+  currentBanner.setState(banner, true);
   Notifier.showNotification({
     Component: Banner,
     componentProps: {banner},
     duration: banner.tone === 'ok' ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS,
-    // Taps go through, so a banner never delays the next weld.
-    containerStyle: styles.container,
+    onHidden() {
+      if (currentBanner.getState() === banner) {
+        currentBanner.setState(null);
+      }
+    },
   });
 }
 
@@ -55,7 +63,6 @@ function Banner({banner}: {banner: BannerProps}) {
 }
 
 const styles = StyleSheet.create({
-  container: {pointerEvents: 'none'},
   frame: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
 import type {AppLifecycle} from './appLifecycle';
+import type {BackButton} from './backButton';
 import type {BluetoothTransport} from './bluetooth';
 import type {PhotoCameraViewProps, ScannerViewProps} from './cameraViews';
 import type {Clock} from './clock';
@@ -19,6 +20,7 @@ import type {SecureStorage} from './secureStorage';
 /** Everything the app needs from the phone. An entry point supplies it. */
 export type Device = {
   appLifecycle: AppLifecycle;
+  backButton: BackButton;
   bluetooth: BluetoothTransport;
   clock: Clock;
   connectivity: Connectivity;

@@ -1,6 +1,7 @@
 import {systemClock} from '../device/clock';
 import type {Device} from '../device/Device';
 import {appLifecycle} from './appLifecycle';
+import {backButton} from './backButton';
 import {createBluetoothTransport} from './bluetooth';
 import type {BuildConfiguration} from './buildConfiguration';
 import {createConnectivity} from './connectivity';
@@ -22,6 +23,7 @@ import {shareSheet} from './shareSheet';
 export function createNativeDevice(configuration: BuildConfiguration): Device {
   return {
     appLifecycle,
+    backButton,
     bluetooth: createBluetoothTransport(permissions),
     clock: systemClock,
     connectivity: createConnectivity(configuration.apiUrl),

@@ -1,6 +1,7 @@
 import type {BluetoothTransport} from '../../services/device/bluetooth';
 import type {Device} from '../../services/device/Device';
 import {createFakeAppLifecycle} from './fakeAppLifecycle';
+import {createFakeBackButton} from './fakeBackButton';
 import {createFakeCamera} from './fakeCamera';
 import {createFakeConnectivity} from './fakeConnectivity';
 import {createFakeCrashReporter} from './fakeCrashReporter';
@@ -39,6 +40,7 @@ export function createFakeDevice(clock = createManualClock()) {
 
   const device = {
     appLifecycle: createFakeAppLifecycle(),
+    backButton: createFakeBackButton(),
     bluetooth: emptyBluetooth,
     clock,
     connectivity: createFakeConnectivity(),

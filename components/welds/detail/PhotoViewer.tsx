@@ -6,8 +6,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {type ComponentProps, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, Modal, View} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {ActivityIndicator, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {
@@ -21,6 +20,7 @@ import {useCurrentProject} from '../../projects/ProjectProvider';
 import {useServices} from '../../ServicesContext';
 import {Button} from '../../ui/Button';
 import {IconButton} from '../../ui/IconButton';
+import {ModalLayer} from '../../ui/OverlayHost';
 import {Text} from '../../ui/Text';
 import {Pager} from './Pager';
 import {ZoomableImage} from './ZoomableImage';
@@ -47,15 +47,8 @@ export function PhotoViewer({photos, initialIndex, onClose}: Props) {
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t('weldDetail.photos')}
-      onRequestClose={onClose}
-    >
-      {/* A modal is a separate native root, which gestures need to be told of. */}
-      <GestureHandlerRootView
+    <ModalLayer label={t('weldDetail.photos')} onDismiss={onClose}>
+      <View
         style={[
           styles.viewer,
           {paddingTop: insets.top, paddingBottom: insets.bottom},
@@ -121,8 +114,8 @@ export function PhotoViewer({photos, initialIndex, onClose}: Props) {
             )}
           </View>
         </View>
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </ModalLayer>
   );
 }
 

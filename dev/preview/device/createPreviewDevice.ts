@@ -6,6 +6,7 @@ import {
 } from '../../../test/fakes/fakeFeedback';
 import {useSimulation, watchSimulation} from '../simulation';
 import {appLifecycle} from './appLifecycle';
+import {backButton} from './backButton';
 import {bluetooth} from './bluetooth';
 import {DatePicker} from './DatePicker';
 import {files} from './files';
@@ -21,6 +22,7 @@ import {secureStorage, storage} from './storage';
 export function createPreviewDevice(): Device {
   return {
     appLifecycle,
+    backButton,
     bluetooth,
     clock: systemClock,
     connectivity: {
