@@ -9,3 +9,9 @@ test('puts 00:30 in Berlin on the local day, not the UTC day', () => {
 test('steps back across a year boundary', () => {
   expect(addCalendarDays('2027-01-01', -1)).toBe('2026-12-31');
 });
+
+test("uses the phone's time zone for one that it does not know", () => {
+  const localNoon = new Date(2027, 6, 1, 12);
+
+  expect(toCalendarDate(localNoon, 'Europe/Unknown')).toBe('2027-07-01');
+});

@@ -82,6 +82,14 @@ export function countUnsentUploads(entry: QueueEntry): number {
   return recordCount + entry.photos.length - countSentPhotos(entry);
 }
 
+/** False once only the user can move the weld on. */
+export function canProgress(entry: QueueEntry): boolean {
+  return (
+    entry.upload.state !== 'rejected' &&
+    getUnsentItems(entry).some(({upload}) => upload.state !== 'rejected')
+  );
+}
+
 /** Returns `entry` itself if `getUpload` changes nothing. */
 export function mapUploads(
   entry: QueueEntry,

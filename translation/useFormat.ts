@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import type {Instant} from '../models/calendar';
+import {createDateTimeFormat, type Instant} from '../models/calendar';
 
 const DATE: Intl.DateTimeFormatOptions = {
   day: 'numeric',
@@ -13,7 +13,7 @@ const WEEKDAY: Intl.DateTimeFormatOptions = {weekday: 'long'};
 
 function createFormat(locale: string, timeZone: string | undefined) {
   const createInstantFormat = (options: Intl.DateTimeFormatOptions) => {
-    const format = new Intl.DateTimeFormat(locale, {timeZone, ...options});
+    const format = createDateTimeFormat(locale, {timeZone, ...options});
     return (instant: Instant) => format.format(new Date(instant));
   };
   // `new Date('yyyy-MM-dd')` is midnight in UTC.

@@ -92,6 +92,7 @@ export function createHttpClient(
   }
 
   async function sendOnce<Data>(call: Call<Data>, accessToken?: string) {
+    const startTimeMs = device.clock.getTimeMs();
     const {data, error, response} = await callWithTimeout(call, accessToken);
     if (!response.ok) {
       throw createResponseError(response.status, error);
@@ -100,7 +101,9 @@ export function createHttpClient(
       throw new ApiError('invalid_response');
     }
     const date = response.headers.get('Date');
-    if (date) {
+    // A suspended app reads a response long after the server has dated it.
+    const elapsedMs = device.clock.getTimeMs() - startTimeMs;
+    if (date && elapsedMs <= REQUEST_TIMEOUT_MS) {
       serverClock.recordServerTime(Date.parse(date));
     }
     // `data` is undefined only for a 204, whose generated type has no content.

@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 
 import type {AppLifecycle} from './appLifecycle';
 import type {BackButton} from './backButton';
+import type {BackgroundWork} from './backgroundWork';
 import type {BluetoothTransport} from './bluetooth';
 import type {PhotoCameraViewProps, ScannerViewProps} from './cameraViews';
 import type {Clock} from './clock';
@@ -21,6 +22,7 @@ import type {SecureStorage} from './secureStorage';
 export type Device = {
   appLifecycle: AppLifecycle;
   backButton: BackButton;
+  backgroundWork: BackgroundWork;
   bluetooth: BluetoothTransport;
   clock: Clock;
   connectivity: Connectivity;

@@ -5,6 +5,7 @@ import {
 } from '../../test/draftFixture';
 import {buildProject, USER_ID} from '../../test/factories';
 import {flushPromises} from '../../test/fakes/manualClock';
+import {getQueuedPhotoFile} from '../sync/photoFiles';
 
 const DRAFT_KEY = `draft/${USER_ID}`;
 const CAPTURE_URI = 'file:///temporary/capture.jpg';
@@ -230,7 +231,22 @@ describe('saving', () => {
     expect(restarted.draftService.store.getState().draft).toBeNull();
   });
 
-  it('does not queue an uploaded weld again when its draft could not be removed', async () => {
+  it('uploads the record of an interrupted save whose photo file is missing', async () => {
+    const fixture = await startAtReview();
+    const [photo] = fixture.getDraft().photos;
+    jest.spyOn(fixture.sync, 'enqueueWeld').mockImplementation(hangForever);
+    void fixture.draftService.save();
+    await flushPromises();
+    await fixture.device.files.deleteFile(getQueuedPhotoFile(photo));
+
+    const restarted = await restartApp(fixture);
+
+    expect(await uploadQueue(restarted)).toMatchObject([
+      {receivedPhotoCount: 0},
+    ]);
+  });
+
+  it('leaves one weld and an empty queue when the draft of an uploaded weld could not be removed', async () => {
     const fixture = await startAtReview();
     jest
       .spyOn(fixture.device.storage, 'removeItem')
@@ -239,9 +255,10 @@ describe('saving', () => {
     await uploadQueue(fixture);
     fixture.setOnline(false);
 
-    const {draftService, sync} = await restartApp(fixture);
+    const restarted = await restartApp(fixture);
 
-    expect(sync.store.getState().entries).toEqual([]);
-    expect(draftService.store.getState().draft).toBeNull();
+    expect(await uploadQueue(restarted)).toHaveLength(1);
+    expect(restarted.sync.store.getState().entries).toEqual([]);
+    expect(restarted.draftService.store.getState().draft).toBeNull();
   });
 });

@@ -173,10 +173,7 @@ export class DraftService {
           `Draft ${draft.id} lacks a checklist item, barcode, record or photo`,
         );
       }
-      // The queue deletes photo files after their upload, which proves that the interrupted save succeeded.
-      if (draft.isSaving && (await this.isAnyPhotoFileMissing(draft))) {
-        return;
-      }
+      // Repeating an interrupted save is safe: the server accepts the same weld again.
       await this.dependencies.sync.enqueueWeld({
         id: draft.id,
         projectName: draft.project.name,
@@ -185,14 +182,6 @@ export class DraftService {
         photos: draft.photos,
       });
     });
-  }
-
-  private async isAnyPhotoFileMissing({photos}: Draft): Promise<boolean> {
-    const {files} = this.dependencies.device;
-    const uris = await Promise.all(
-      photos.map(photo => files.getUri(getQueuedPhotoFile(photo))),
-    );
-    return uris.includes(null);
   }
 
   private deletePhotoFile(photo: DraftPhoto): Promise<void> {

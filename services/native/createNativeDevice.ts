@@ -2,6 +2,7 @@ import {systemClock} from '../device/clock';
 import type {Device} from '../device/Device';
 import {appLifecycle} from './appLifecycle';
 import {backButton} from './backButton';
+import {backgroundWork} from './backgroundWork';
 import {createBluetoothTransport} from './bluetooth';
 import type {BuildConfiguration} from './buildConfiguration';
 import {createConnectivity} from './connectivity';
@@ -24,6 +25,7 @@ export function createNativeDevice(configuration: BuildConfiguration): Device {
   return {
     appLifecycle,
     backButton,
+    backgroundWork,
     bluetooth: createBluetoothTransport(permissions),
     clock: systemClock,
     connectivity: createConnectivity(configuration.apiUrl),

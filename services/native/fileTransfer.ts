@@ -43,7 +43,7 @@ function getContentLength(headers: Record<string, string> = {}) {
 }
 
 /**
- * Each request also sets the native `timeout`, because Android pauses
+ * Each request also sets the native `timeout`, because Android can pause
  * JavaScript timers in the background while the transfer continues.
  */
 export const fileTransfer: FileTransfer = {

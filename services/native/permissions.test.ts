@@ -5,6 +5,7 @@ import {
   requestMultiple,
 } from 'react-native-permissions';
 
+import {flushPromises} from '../../test/fakes/manualClock';
 import {permissions} from './permissions';
 
 jest.mock('react-native-permissions', () =>
@@ -75,4 +76,20 @@ test('shows no prompt for a check', async () => {
 
   expect(await permissions.checkPermission('camera')).toBe('requestable');
   expect(requestMultiple).not.toHaveBeenCalled();
+});
+
+test('on Android, holds a request until the previous prompt is answered', async () => {
+  setAndroidApiLevel(34);
+  let answerPrompt;
+  requestMultiple.mockReturnValueOnce(
+    new Promise(resolve => (answerPrompt = resolve)),
+  );
+  void permissions.requestPermission('location');
+  const cameraRequest = permissions.requestPermission('camera');
+  await flushPromises();
+  expect(requestMultiple).toHaveBeenCalledTimes(1);
+
+  answerPrompt({});
+
+  expect(await cameraRequest).toBe('granted');
 });

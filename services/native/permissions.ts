@@ -14,6 +14,7 @@ import type {
   Permissions,
   PermissionStatus,
 } from '../device/permissions';
+import {createTaskQueue} from '../taskQueue';
 
 const {ANDROID, IOS} = PERMISSIONS;
 const ANDROID_12_API_LEVEL = 31;
@@ -65,9 +66,18 @@ async function resolveStatus(
   return isApproximate ? 'approximate' : status;
 }
 
+// Android refuses a request while another prompt is open, which would read as
+// `blocked`. iOS queues its prompts itself.
+const enqueueRequest = createTaskQueue();
+
 export const permissions: Permissions = {
   // Android reveals `blocked` only in the answer to a request.
   checkPermission: name => resolveStatus(name, checkMultiple),
-  requestPermission: name => resolveStatus(name, requestMultiple),
+  requestPermission(name) {
+    const sendRequest = () => resolveStatus(name, requestMultiple);
+    return Platform.OS === 'android'
+      ? enqueueRequest(sendRequest)
+      : sendRequest();
+  },
   openSettings: () => openSettings('application'),
 };

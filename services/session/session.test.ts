@@ -121,6 +121,17 @@ test('corrects a phone clock that is a day ahead, also after an offline restart'
   );
 });
 
+test('ignores the Date header of a response that arrived while the app was suspended', async () => {
+  // The header holds the time of the request, which is an hour before it is read.
+  phone.setServerOffset(-HOUR_MS);
+  const reload = phone.services.session.reloadProfile();
+  phone.clock.setTimeMs(phone.clock.getTimeMs() + HOUR_MS);
+
+  await reload;
+
+  expect(phone.services.serverClock.getTimeMs()).toBe(phone.clock.getTimeMs());
+});
+
 test('ignores the Date header of a captive portal', async () => {
   phone.setServerOffset(HOUR_MS);
   phone.server.setFaults(() => 'portalHtml');

@@ -1,6 +1,7 @@
 import type {StoreApi} from 'zustand/vanilla';
 
 import {
+  canProgress,
   type CapturedWeld,
   countUnsentUploads,
   type QueueItem,
@@ -44,7 +45,7 @@ export type SyncEngineOptions = Omit<UploaderOptions, 'device'> & {
   userId: string;
   network: Network;
   device: UploaderOptions['device'] &
-    Pick<Device, 'appLifecycle' | 'shareSheet' | 'storage'>;
+    Pick<Device, 'appLifecycle' | 'backgroundWork' | 'shareSheet' | 'storage'>;
 };
 
 // A rejected photo repeats its record too, whose answer tells whether the
@@ -79,6 +80,11 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     void reloadUnreadableEntries();
   }
 
+  function updateBackgroundWork() {
+    const {entries} = queue.store.getState();
+    device.backgroundWork.setPending(entries.some(canProgress));
+  }
+
   async function writeRecordFile(weldId: string): Promise<FileRef> {
     const entry = queue.getEntry(weldId);
     const text = entry
@@ -104,16 +110,19 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     startSync() {
       const subscriptions = [
         network.subscribe(resumeUploads),
+        queue.store.subscribe(updateBackgroundWork),
         device.appLifecycle.watchForeground(isForeground => {
           if (isForeground) {
             resumeUploads();
           }
         }),
       ];
+      updateBackgroundWork();
       uploader.setEnabled(network.getState().isOnline);
       return () => {
         subscriptions.forEach(unsubscribe => unsubscribe());
         uploader.setEnabled(false);
+        device.backgroundWork.setPending(false);
       };
     },
 

@@ -350,3 +350,27 @@ describe('after a rejection', () => {
     expect(phone.device.files.getPaths()).toEqual([]);
   });
 });
+
+describe('background work', () => {
+  test('is pending while a weld waits for a retry', async () => {
+    phone.server.setFaults(() => UNAVAILABLE);
+
+    await phone.saveWeld();
+
+    expect(phone.device.backgroundWork.isPending()).toBe(true);
+  });
+
+  test('ends when the weld is uploaded', async () => {
+    await phone.saveWeld();
+
+    expect(phone.device.backgroundWork.isPending()).toBe(false);
+  });
+
+  test('ends when the weld is rejected', async () => {
+    phone.server.setFaults(() => COMPLETED);
+
+    await phone.saveWeld();
+
+    expect(phone.device.backgroundWork.isPending()).toBe(false);
+  });
+});

@@ -2,6 +2,7 @@ import type {BluetoothTransport} from '../../services/device/bluetooth';
 import type {Device} from '../../services/device/Device';
 import {createFakeAppLifecycle} from './fakeAppLifecycle';
 import {createFakeBackButton} from './fakeBackButton';
+import {createFakeBackgroundWork} from './fakeBackgroundWork';
 import {createFakeCamera} from './fakeCamera';
 import {createFakeConnectivity} from './fakeConnectivity';
 import {createFakeCrashReporter} from './fakeCrashReporter';
@@ -41,6 +42,7 @@ export function createFakeDevice(clock = createManualClock()) {
   const device = {
     appLifecycle: createFakeAppLifecycle(),
     backButton: createFakeBackButton(),
+    backgroundWork: createFakeBackgroundWork(),
     bluetooth: emptyBluetooth,
     clock,
     connectivity: createFakeConnectivity(),

@@ -1,5 +1,6 @@
 import {systemClock} from '../../../services/device/clock';
 import type {Device} from '../../../services/device/Device';
+import {createFakeBackgroundWork} from '../../../test/fakes/fakeBackgroundWork';
 import {
   createFakeHaptics,
   createFakeScreenLock,
@@ -23,6 +24,7 @@ export function createPreviewDevice(): Device {
   return {
     appLifecycle,
     backButton,
+    backgroundWork: createFakeBackgroundWork(),
     bluetooth,
     clock: systemClock,
     connectivity: {

@@ -65,3 +65,14 @@ test('closes the socket when the signal aborts', async () => {
 
   expect(socket.close).toHaveBeenCalledTimes(1);
 });
+
+test('closes a socket that opens after the signal has aborted', () => {
+  const {socket, controller} = openStream();
+  controller.abort();
+  socket.close.mockClear();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalled();
+  expect(socket.send).not.toHaveBeenCalled();
+});

@@ -54,8 +54,15 @@ function streamSocket(
       socket.close();
       resolve();
     });
-    // A token in the URL would end up in the logs of proxies.
-    socket.onopen = () => socket.send(JSON.stringify({accessToken}));
+    socket.onopen = () => {
+      if (signal.aborted) {
+        // Android ignores `close` on a socket that is still connecting.
+        socket.close();
+      } else {
+        // A token in the URL would end up in the logs of proxies.
+        socket.send(JSON.stringify({accessToken}));
+      }
+    };
     socket.onmessage = message => {
       const event = parseJson(message.data, eventSchema);
       if (event && !signal.aborted) {
