@@ -118,3 +118,9 @@ def test_members_page_in_joining_order(client, project, welder, viewer):
 
     roles = [[member["role"] for member in page] for page in pages]
     assert roles == [["manager", "welder"], ["viewer"]]
+
+
+def test_response_forbids_storing_in_the_http_cache(client, manager):
+    response = client.get("/projects", headers=manager.headers)
+
+    assert response.headers["Cache-Control"] == "no-store"

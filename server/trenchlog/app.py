@@ -20,7 +20,7 @@ from trenchlog.exports.router import router as exports_router
 from trenchlog.live.hub import LiveHub
 from trenchlog.live.router import router as live_router
 from trenchlog.live.schemas import LiveAuthentication, LiveEvent
-from trenchlog.middleware import AccessLogMiddleware, BodyLimitErrorMiddleware
+from trenchlog.middleware import AccessLogMiddleware, BodyLimitErrorMiddleware, NoStoreMiddleware
 from trenchlog.photos.router import router as photos_router
 from trenchlog.projects.router import router as projects_router
 from trenchlog.statistics.router import router as statistics_router
@@ -94,6 +94,7 @@ def create_app() -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=1)
     app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:
         app.include_router(router, max_body_size=MAX_BODY_BYTES)

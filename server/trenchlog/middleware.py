@@ -1,6 +1,7 @@
 import logging
 import time
 
+from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from trenchlog.errors import ApiError, ErrorCode
@@ -55,3 +56,18 @@ class BodyLimitErrorMiddleware:
                 await send(message)
 
         await self.app(scope, receive, send_or_replace)
+
+
+class NoStoreMiddleware:
+    """Sets a default `Cache-Control`, because a phone's HTTP cache outlives a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_header(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_header)
