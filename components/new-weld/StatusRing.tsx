@@ -9,6 +9,7 @@ import {
   type Tone,
 } from '../../stylesheets/tokens';
 import {Text} from '../ui/Text';
+import {useAnnouncement} from '../ui/useAnnouncement';
 
 const SIZE = 244;
 const STROKE_WIDTH = 18;
@@ -37,6 +38,7 @@ export function StatusRing({
   caption,
 }: Props) {
   const {colors} = useTheme();
+  useAnnouncement(title);
   const {color, background} = TONE_COLORS[tone];
   const circle = {
     cx: CENTER,
@@ -65,7 +67,6 @@ export function StatusRing({
       </View>
       {icon}
       <Text
-        aria-live="polite"
         variant="heading"
         color={color}
         align="center"

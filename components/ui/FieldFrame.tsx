@@ -6,6 +6,7 @@ import {createStyles} from '../../stylesheets/theme';
 import {RADIUS} from '../../stylesheets/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 type Props = {
   label?: string;
@@ -52,8 +53,9 @@ export function FieldFrame({
 
 export function InlineError({message}: {message: string}) {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <Icon icon={CircleAlert} color="failed" size={18} />
       <Text variant="label" color="failed" style={styles.errorText}>
         {message}

@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles} from '../../stylesheets/theme';
 import {ModalLayer} from './OverlayHost';
+import {useFocusedInputScroll} from './useFocusedInputScroll';
 
 type Props = {
   /** Names the panel for screen readers. */
@@ -25,6 +26,7 @@ export function Overlay({label, position, onDismiss, children}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollProps = useFocusedInputScroll();
   return (
     <ModalLayer label={label} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -42,7 +44,11 @@ export function Overlay({label, position, onDismiss, children}: Props) {
           ]}
         >
           <View style={styles.panel}>
-            <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              {...scrollProps}
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+            >
               {children}
             </ScrollView>
           </View>

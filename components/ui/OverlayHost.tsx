@@ -10,9 +10,10 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {AccessibilityInfo, Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {useServices} from '../ServicesContext';
+import {useAnnouncement} from './useAnnouncement';
 
 type Layer = {label: string; onDismiss: () => void; content: ReactNode};
 
@@ -107,7 +108,7 @@ export function ModalLayer({label, onDismiss, children}: ModalLayerProps) {
     () => backButton.interceptPress(() => dismissLayer()),
     [backButton],
   );
-  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
+  useAnnouncement(label);
 
   return null;
 }

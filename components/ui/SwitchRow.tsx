@@ -24,7 +24,8 @@ export function SwitchRow({label, description, value, onChange}: Props) {
         )}
       </View>
       <Switch
-        aria-label={label}
+        // Switch passes its props straight to a native view, which knows no aria-label.
+        accessibilityLabel={label}
         hitSlop={12}
         value={value}
         onValueChange={onChange}

@@ -1,0 +1,12 @@
+import {render} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+
+import {InlineError} from './FieldFrame';
+
+it('announces an error to the screen reader', () => {
+  render(<InlineError message="At least one photo required" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'At least one photo required',
+  );
+});
