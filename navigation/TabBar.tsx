@@ -10,6 +10,9 @@ import {Touchable} from '../components/ui/Touchable';
 import {createStyles, useTheme} from '../stylesheets/theme';
 import {MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH} from '../stylesheets/tokens';
 
+/** Tabs share this much of the bar evenly. The rest goes to the longer labels. */
+const MIN_TABS_PERCENT = 88;
+
 export function createTabOptions(
   title: string,
   Glyph: LucideIcon,
@@ -39,7 +42,10 @@ function TabBar({state, descriptors, navigation, insets}: BottomTabBarProps) {
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              style={styles.tab}
+              style={[
+                styles.tab,
+                {minWidth: `${MIN_TABS_PERCENT / state.routes.length}%`},
+              ]}
               onPress={() => {
                 // `useScrollToTop` listens for this event.
                 navigation.emit({
@@ -83,11 +89,11 @@ const useStyles = createStyles(({colors}) => ({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
+    paddingHorizontal: 4,
   },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '20%',
     alignItems: 'center',
     gap: 2,
     paddingTop: 8,

@@ -9,7 +9,7 @@ const sharedColors = {
   create: '#FFC53D',
   onCreate: '#10212E',
   viewfinder: '#1B1F24',
-  scrim: 'rgba(8, 14, 20, 0.62)',
+  scrim: 'rgba(4, 8, 12, 0.66)',
   transparent: 'transparent',
 };
 
@@ -19,11 +19,15 @@ export const lightColors = {
   accent: '#0B6BB3',
   background: '#FFFFFF',
   surface: '#EAF3FA',
+  /** A secondary button, on `background` and on `raised`. */
+  tint: '#E3EFF9',
   /** Dialogs, menus and controls that float over the map. */
   raised: '#FFFFFF',
   text: '#10212E',
   secondary: '#526472',
   separator: '#D9E2E9',
+  /** The border of an unselected option. */
+  outline: '#BFCDD8',
   inputBorder: '#8496A4',
   ok: '#14753C',
   okBackground: '#E3F4E9',
@@ -42,10 +46,12 @@ export const darkColors: Colors = {
   accent: '#6DBDF5',
   background: '#0B1116',
   surface: '#16232E',
-  raised: '#111B24',
+  tint: 'rgba(109, 189, 245, 0.14)',
+  raised: '#1E2D3A',
   text: '#EEF4F8',
   secondary: '#9DB0BF',
   separator: '#24333F',
+  outline: '#425666',
   inputBorder: '#5A6E7E',
   ok: '#63D68E',
   okBackground: '#12301E',
@@ -84,6 +90,7 @@ export const ACCURACY_FILL_COLOR = 'rgba(168, 101, 0, 0.16)';
 export const TYPOGRAPHY = {
   display: {fontSize: 34, lineHeight: 40, fontWeight: '800'},
   title: {fontSize: 24, lineHeight: 30, fontWeight: '700'},
+  subtitle: {fontSize: 20, lineHeight: 26, fontWeight: '700'},
   heading: {fontSize: 17, lineHeight: 22, fontWeight: '700'},
   strong: {fontSize: 16, lineHeight: 22, fontWeight: '600'},
   body: {fontSize: 16, lineHeight: 22, fontWeight: '400'},
@@ -92,6 +99,15 @@ export const TYPOGRAPHY = {
   captionStrong: {fontSize: 13, lineHeight: 17, fontWeight: '600'},
   caption: {fontSize: 13, lineHeight: 17, fontWeight: '400'},
 } satisfies Record<string, TextStyle>;
+
+/** As in the systems' own type scales, big text grows less than body text, so that its words still fit a line. */
+export const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> =
+  {
+    display: 1.3,
+    title: 1.5,
+    subtitle: 1.7,
+    heading: 1.9,
+  };
 
 export const PAGE_MARGIN = 16;
 export const RADIUS = 12;

@@ -9,6 +9,7 @@ import {Button} from '../ui/Button';
 import {EmptyState} from '../ui/EmptyState';
 import {QueryState} from '../ui/QueryState';
 import {Screen} from '../ui/Screen';
+import {MapSkeleton} from './MapSkeleton';
 import {PinMap} from './PinMap';
 import {useProjectPins} from './useProjectPins';
 import {WithoutPositionLink} from './WithoutPositionLink';
@@ -54,7 +55,7 @@ function MapContent() {
     );
   }
   if (!query.data) {
-    return <QueryState query={query} />;
+    return <QueryState query={query} skeleton={<MapSkeleton />} />;
   }
   if (pins.length === 0) {
     return (

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
@@ -19,6 +19,8 @@ type Props = {
   deniedMessage?: string;
   /** Must give the picture a height. */
   style: StyleProp<ViewStyle>;
+  /** Says how to aim. It is left out when there is no picture. */
+  instructions?: ReactNode;
 };
 
 /** The camera picture with a frame and a torch, or the reason why there is none. */
@@ -27,6 +29,7 @@ export function BarcodeScanner({
   hasRead = false,
   deniedMessage,
   style,
+  instructions,
 }: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -43,7 +46,7 @@ export function BarcodeScanner({
 
   if (permission === 'denied') {
     return (
-      <View style={styles.denied}>
+      <View style={styles.section}>
         <CameraDeniedNotice
           message={deniedMessage ?? t('wizard.camera.deniedForScan')}
         />
@@ -51,24 +54,27 @@ export function BarcodeScanner({
     );
   }
   return (
-    <Viewfinder
-      style={style}
-      renderCamera={cameraProps => (
-        <>
-          {permission === 'granted' && (
-            <ScannerView {...cameraProps} onCodesScanned={handleCodes} />
-          )}
-          <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-            <View style={[styles.frame, hasRead && styles.readFrame]} />
-          </View>
-        </>
-      )}
-    />
+    <>
+      <Viewfinder
+        style={style}
+        renderCamera={cameraProps => (
+          <>
+            {permission === 'granted' && (
+              <ScannerView {...cameraProps} onCodesScanned={handleCodes} />
+            )}
+            <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+              <View style={[styles.frame, hasRead && styles.readFrame]} />
+            </View>
+          </>
+        )}
+      />
+      {instructions ? <View style={styles.section}>{instructions}</View> : null}
+    </>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
-  denied: {padding: PAGE_MARGIN, paddingBottom: 0},
+  section: {padding: PAGE_MARGIN, paddingBottom: 0},
   overlay: {
     alignItems: 'center',
     justifyContent: 'center',

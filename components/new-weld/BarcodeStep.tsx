@@ -91,6 +91,14 @@ export function BarcodeStep({
             onScan={captureScan}
             hasRead={code !== undefined}
             deniedMessage={t('wizard.camera.deniedBeforeWeld')}
+            instructions={
+              code === undefined && (
+                <StepTitle
+                  title={t('wizard.barcode.title')}
+                  hint={t('wizard.barcode.hint')}
+                />
+              )
+            }
             style={{
               height:
                 windowHeight *
@@ -101,14 +109,7 @@ export function BarcodeStep({
           />
         )}
         <View style={styles.content}>
-          {code === undefined ? (
-            <StepTitle
-              title={t('wizard.barcode.title')}
-              hint={t('wizard.barcode.hint')}
-            />
-          ) : (
-            <ReadCode code={code} />
-          )}
+          {code !== undefined && <ReadCode code={code} />}
           {warning && <RepeatNotice warning={warning} />}
           <LowStorageNotice />
           {!isRescanning && (

@@ -5,8 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {MAX_PHOTO_COUNT, type DraftPhoto} from '../../models/draft';
+import {useLayout} from '../../stylesheets/layout';
 import {createStyles} from '../../stylesheets/theme';
-import {RADIUS} from '../../stylesheets/tokens';
+import {MAX_BAR_FONT_SCALE, RADIUS} from '../../stylesheets/tokens';
 import {useUserServices} from '../ServicesContext';
 import {Dialog} from '../ui/Dialog';
 import {Icon} from '../ui/Icon';
@@ -15,6 +16,8 @@ import {showBanner} from '../ui/showBanner';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 import {DraftPhotoImage} from './DraftPhotoImage';
+
+const CELL_PADDING = 5;
 
 type Props = {
   photos: DraftPhoto[];
@@ -26,6 +29,9 @@ export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const draftService = useUserServices().draft;
+  const {hasLargeText, isShort, isTablet} = useLayout();
+  const hasThreeColumns = isTablet || (isShort && !hasLargeText);
+  const cellStyle = [styles.cell, hasThreeColumns && styles.third];
   const [photoToRemove, setPhotoToRemove] = useState<DraftPhoto | null>(null);
 
   function removePhoto(photo: DraftPhoto) {
@@ -43,31 +49,38 @@ export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo.id} style={styles.tile}>
-          <DraftPhotoImage photo={photo} index={index} />
-          <IconButton
-            variant="overlay"
-            icon={Trash}
-            label={t('wizard.photos.remove', {number: index + 1})}
-            onPress={() => setPhotoToRemove(photo)}
-            style={styles.remove}
-          />
+        <View key={photo.id} style={cellStyle}>
+          <View style={styles.tile}>
+            <DraftPhotoImage photo={photo} index={index} />
+            <IconButton
+              variant="overlay"
+              icon={Trash}
+              label={t('wizard.photos.remove', {number: index + 1})}
+              onPress={() => setPhotoToRemove(photo)}
+              style={styles.remove}
+            />
+          </View>
         </View>
       ))}
       {canTakePhoto && photos.length < MAX_PHOTO_COUNT && (
-        <Touchable
-          onPress={onTakePhoto}
-          style={[
-            styles.tile,
-            styles.take,
-            photos.length === 0 && styles.first,
-          ]}
-        >
-          <Icon icon={Camera} color="accent" size={40} strokeWidth={1.8} />
-          <Text variant="heading" color="accent" align="center">
-            {t('wizard.photos.take')}
-          </Text>
-        </Touchable>
+        <View style={photos.length === 0 ? styles.firstCell : cellStyle}>
+          <Touchable onPress={onTakePhoto} style={[styles.tile, styles.take]}>
+            <Icon
+              icon={Camera}
+              color="accent"
+              size={hasThreeColumns && photos.length > 0 ? 28 : 40}
+              strokeWidth={1.8}
+            />
+            <Text
+              variant={hasThreeColumns ? 'label' : 'heading'}
+              color="accent"
+              align="center"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {t('wizard.photos.take')}
+            </Text>
+          </Touchable>
+        </View>
       )}
       {photoToRemove && (
         <Dialog
@@ -86,12 +99,13 @@ const useStyles = createStyles(({colors}) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: 12,
+    margin: -CELL_PADDING,
   },
+  cell: {width: '50%', aspectRatio: 1, padding: CELL_PADDING},
+  third: {width: '33.3%'},
+  firstCell: {width: '100%', height: 200, padding: CELL_PADDING},
   tile: {
-    width: '48.3%',
-    aspectRatio: 1,
+    flex: 1,
     overflow: 'hidden',
     borderRadius: RADIUS,
     backgroundColor: colors.surface,
@@ -99,12 +113,11 @@ const useStyles = createStyles(({colors}) => ({
   take: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    padding: 8,
+    gap: 4,
+    padding: 4,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.accent,
   },
-  first: {width: '100%', aspectRatio: 1.6},
   remove: {position: 'absolute', top: 4, right: 4},
 }));

@@ -8,6 +8,7 @@ import {
   toggleChecklistItem,
   type ChecklistItem,
 } from '../../models/draft';
+import {useLayout} from '../../stylesheets/layout';
 import {createStyles} from '../../stylesheets/theme';
 import {RADIUS, SOLID_COLORS} from '../../stylesheets/tokens';
 import {useServices, useUserServices} from '../ServicesContext';
@@ -69,12 +70,17 @@ type CardProps = {item: ChecklistItem; isChecked: boolean; onPress: () => void};
 function ChecklistCard({item, isChecked, onPress}: CardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isShort} = useLayout();
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.card, isChecked && styles.checkedCard]}
+      style={[
+        styles.card,
+        isShort && styles.shortCard,
+        isChecked && styles.checkedCard,
+      ]}
     >
       <View style={[styles.box, isChecked && styles.checkedBox]}>
         {isChecked && (
@@ -100,9 +106,10 @@ const useStyles = createStyles(({colors}) => ({
     minHeight: 96,
     padding: 16,
     borderWidth: 2,
-    borderColor: colors.separator,
+    borderColor: colors.outline,
     borderRadius: RADIUS,
   },
+  shortCard: {minHeight: 72, paddingVertical: 8},
   checkedCard: {borderColor: colors.ok, backgroundColor: colors.okBackground},
   box: {
     width: 40,

@@ -1,7 +1,14 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import type {Draft} from '../../models/draft';
-import {Notice} from '../ui/Notice';
+import {
+  MAX_BAR_FONT_SCALE,
+  PAGE_MARGIN,
+  SOLID_COLORS,
+} from '../../stylesheets/tokens';
+import {Icon} from '../ui/Icon';
+import {Text} from '../ui/Text';
 import {OUTCOME_STYLES} from '../welds/OutcomeBadge';
 
 /** The wizard advances by itself after the record, so the following steps show its result. */
@@ -15,11 +22,33 @@ export function ResultNotice({draft: {record}}: {draft: Draft}) {
     record.errorCode !== null &&
       t('wizard.review.errorCode', {code: record.errorCode}),
   ];
+  const {tone, icon} = OUTCOME_STYLES[record.result];
   return (
-    <Notice
-      isStrip
-      {...OUTCOME_STYLES[record.result]}
-      message={sentences.filter(Boolean).join(' · ')}
-    />
+    <View
+      aria-live="polite"
+      style={[styles.strip, {backgroundColor: SOLID_COLORS[tone]}]}
+    >
+      <Icon icon={icon} color="onSolid" strokeWidth={3} />
+      <Text
+        variant="strong"
+        color="onSolid"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.text}
+      >
+        {sentences.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 10,
+  },
+  text: {flexShrink: 1},
+});

@@ -16,6 +16,7 @@ import {Header} from '../ui/Header';
 import {Notice} from '../ui/Notice';
 import {QueryState} from '../ui/QueryState';
 import {Screen, ScrollContent} from '../ui/Screen';
+import {SkeletonRows} from '../ui/SkeletonRows';
 import {SuccessorPicker} from './SuccessorPicker';
 import {UnsentWorkCard} from './UnsentWorkCard';
 import {useDeletionRequest} from './useDeletionRequest';
@@ -38,7 +39,10 @@ export function DeleteAccountScreen() {
   if (!query.data) {
     return (
       <Screen header={header}>
-        <QueryState query={query} />
+        <QueryState
+          query={query}
+          skeleton={<SkeletonRows cardHeights={[96, 96, 96]} rowCount={0} />}
+        />
       </Screen>
     );
   }

@@ -52,7 +52,7 @@ export function ProfileScreen() {
         <View style={styles.identity}>
           <Avatar name={user.displayName} size={64} />
           <View style={styles.names}>
-            <Text variant="title">{user.displayName}</Text>
+            <Text variant="subtitle">{user.displayName}</Text>
             <Text color="secondary">{user.email}</Text>
           </View>
         </View>

@@ -20,7 +20,9 @@ export function UnsentWorkCard() {
   return (
     <Card tone="warning" style={styles.card}>
       <Text variant="strong">{t('sync.unsentWelds', {count: weldCount})}</Text>
-      <Text variant="detail">{t('deletion.unsentMessage')}</Text>
+      <Text variant="detail" style={styles.message}>
+        {t('deletion.unsentMessage')}
+      </Text>
       <Button
         isCompact
         label={t('deletion.openQueue')}
@@ -48,4 +50,7 @@ export function UnsentWorkCard() {
   );
 }
 
-const styles = StyleSheet.create({card: {gap: 8}});
+const styles = StyleSheet.create({
+  card: {gap: 8},
+  message: {marginTop: -6, marginBottom: 4},
+});

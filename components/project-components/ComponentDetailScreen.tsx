@@ -5,21 +5,18 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Component} from '../../models/api';
 import {formatBarcode} from '../../models/barcode';
-import {hasOutcome} from '../../models/componentSearch';
-import {COUNTED_OUTCOMES} from '../../models/weld';
 import type {RootScreenProps} from '../../navigation/routes';
 import {getComponentsQuery} from '../../services/queries/welds';
 import {PAGE_MARGIN} from '../../stylesheets/tokens';
 import {ProjectProvider} from '../projects/ProjectProvider';
 import {useServices} from '../ServicesContext';
-import {Badge} from '../ui/Badge';
 import {FittingDrawing} from '../ui/FittingDrawing';
 import {LabeledValue, ValueGrid} from '../ui/LabeledValue';
 import {Text} from '../ui/Text';
 import {Tile} from '../ui/Tile';
 import {NominalValues} from '../welds/detail/WeldValues';
 import {FilteredWeldList} from '../welds/FilteredWeldList';
-import {OUTCOME_STYLES} from '../welds/OutcomeBadge';
+import {OutcomeCountBadges} from '../welds/OutcomeCountBadges';
 import {useComponentName} from '../welds/useComponentName';
 
 export function ComponentDetailScreen({
@@ -53,22 +50,10 @@ function ProductInformation({component}: {component: Component}) {
           <FittingDrawing componentType={componentType} width={76} />
         </Tile>
         <View style={styles.summary}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="subtitle">
             {getComponentName(component)}
           </Text>
-          <View style={styles.badges}>
-            {COUNTED_OUTCOMES.filter(outcome =>
-              hasOutcome(component, outcome),
-            ).map(outcome => (
-              <Badge
-                key={outcome}
-                {...OUTCOME_STYLES[outcome]}
-                label={t(`welds.${outcome}Count`, {
-                  count: component[`${outcome}Count`],
-                })}
-              />
-            ))}
-          </View>
+          <OutcomeCountBadges counts={component} />
         </View>
       </View>
       <ValueGrid>
@@ -96,6 +81,5 @@ function ProductInformation({component}: {component: Component}) {
 const styles = StyleSheet.create({
   product: {gap: 16, padding: PAGE_MARGIN, paddingBottom: 4},
   headline: {flexDirection: 'row', alignItems: 'center', gap: 14},
-  summary: {flex: 1, gap: 8},
-  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  summary: {flex: 1, gap: 4},
 });

@@ -38,7 +38,12 @@ function ComponentsContent() {
     useComponentSearch(search);
 
   if (!query.data) {
-    return <QueryState query={query} />;
+    return (
+      <QueryState
+        query={query}
+        skeleton={<SkeletonRows cardHeights={[52]} />}
+      />
+    );
   }
   if (query.data.length === 0) {
     return (

@@ -70,11 +70,13 @@ export function SearchField({text, onChangeText}: Props) {
             onScan={acceptScan}
             deniedMessage={t('components.cameraDenied')}
             style={styles.scanner}
+            instructions={
+              <Text color="secondary" align="center">
+                {t('components.scanHint')}
+              </Text>
+            }
           />
           <View style={styles.scanFooter}>
-            <Text color="secondary" align="center">
-              {t('components.scanHint')}
-            </Text>
             <Button
               variant="secondary"
               label={t('common.cancel')}
@@ -90,5 +92,5 @@ export function SearchField({text, onChangeText}: Props) {
 const styles = StyleSheet.create({
   field: {paddingHorizontal: PAGE_MARGIN, paddingTop: 12, paddingBottom: 6},
   scanner: {height: 300},
-  scanFooter: {gap: 12, padding: PAGE_MARGIN},
+  scanFooter: {padding: PAGE_MARGIN},
 });

@@ -13,6 +13,7 @@ import {Header} from '../ui/Header';
 import {PullToRefresh} from '../ui/PullToRefresh';
 import {QueryState} from '../ui/QueryState';
 import {Screen} from '../ui/Screen';
+import {SkeletonRows} from '../ui/SkeletonRows';
 import {LastUpdateNotice} from '../welds/LastUpdateNotice';
 import {DayChart} from './DayChart';
 import {Groupings} from './Groupings';
@@ -40,7 +41,12 @@ function StatisticsContent() {
   const query = useQuery(getStatisticsQuery(api, useCurrentProject().id));
   const statistics = query.data;
   if (!statistics) {
-    return <QueryState query={query} />;
+    return (
+      <QueryState
+        query={query}
+        skeleton={<SkeletonRows cardHeights={[76, 76, 160]} rowCount={3} />}
+      />
+    );
   }
   if (statistics.weldCount === 0) {
     return (

@@ -1,16 +1,20 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {QueueItem} from '../../models/syncQueue';
 import {useFormat} from '../../translation/useFormat';
 import {useIsOnline, useServices, useUserServices} from '../ServicesContext';
+import {IconLine} from '../ui/ListRow';
 import {Text} from '../ui/Text';
 import {useCurrentTime} from '../useCurrentTime';
 import {getFailureKind, getRejectionKind} from './failureKinds';
 
 function StatusLine({text, isFailure}: {text: string; isFailure?: boolean}) {
-  return (
-    <Text variant="detail" color={isFailure ? 'failed' : 'secondary'}>
+  return isFailure ? (
+    <IconLine isStrong icon={CircleAlert} color="failed" text={text} />
+  ) : (
+    <Text variant="detail" color="secondary">
       {text}
     </Text>
   );

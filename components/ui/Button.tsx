@@ -1,9 +1,11 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
 
+import {useLayout} from '../../stylesheets/layout';
 import {createStyles, useTheme} from '../../stylesheets/theme';
 import {
   LARGE_TOUCH_TARGET,
+  MAX_FONT_SCALES,
   RADIUS,
   SOLID_COLORS,
   TOUCH_TARGET,
@@ -23,6 +25,9 @@ const LABEL_COLORS = {
   destructiveSecondary: 'failed',
   link: 'accent',
 } satisfies Record<string, ColorName>;
+
+/** On a narrow screen, a longer label needs the icon's room. */
+const MAX_LABEL_LENGTH_WITH_ICON = 20;
 
 type Props = {
   label: string;
@@ -51,6 +56,8 @@ export function Button({
 }: Props) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const {isNarrow} = useLayout();
+  const hasIconRoom = !isNarrow || label.length <= MAX_LABEL_LENGTH_WITH_ICON;
   const labelColor = isDisabled ? 'secondary' : LABEL_COLORS[variant];
   return (
     <Touchable
@@ -67,11 +74,14 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {!isBusy && icon && <Icon icon={icon} color={labelColor} size={20} />}
+      {!isBusy && hasIconRoom && icon && (
+        <Icon icon={icon} color={labelColor} size={20} />
+      )}
       <Text
-        variant={isCompact ? 'strong' : 'heading'}
+        variant={isCompact || isNarrow ? 'strong' : 'heading'}
         color={labelColor}
         align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.subtitle}
         style={styles.label}
       >
         {label}
@@ -87,14 +97,14 @@ const useStyles = createStyles(({colors}) => ({
     justifyContent: 'center',
     gap: 8,
     minHeight: LARGE_TOUCH_TARGET,
-    paddingHorizontal: 20,
+    paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: RADIUS,
   },
   compact: {minHeight: TOUCH_TARGET, paddingHorizontal: 14},
   label: {flexShrink: 1},
   primary: {backgroundColor: colors.primary},
-  secondary: {backgroundColor: colors.surface},
+  secondary: {backgroundColor: colors.tint},
   onCard: {backgroundColor: colors.background},
   create: {
     backgroundColor: colors.create,

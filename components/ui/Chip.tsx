@@ -61,16 +61,21 @@ export function ChipRow({label, isScrollable = false, children}: ChipRowProps) {
 }
 
 const useStyles = createStyles(({colors}) => ({
-  target: {minHeight: TOUCH_TARGET, justifyContent: 'center'},
+  target: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingVertical: 4,
+  },
   chip: {
     minHeight: 40,
     minWidth: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderWidth: 1,
-    borderColor: colors.separator,
-    borderRadius: 20,
+    borderColor: colors.outline,
+    borderRadius: 999,
     backgroundColor: colors.raised,
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {createStyles} from '../../stylesheets/theme';
@@ -38,6 +39,7 @@ export function ChoiceCard({
         <Text variant="heading" style={styles.title}>
           {title}
         </Text>
+        {isSelected && <Icon icon={CircleCheck} color="accent" size={20} />}
       </View>
       {description !== undefined && (
         <Text variant="detail" color="secondary">
@@ -51,9 +53,9 @@ export function ChoiceCard({
 const useStyles = createStyles(({colors}) => ({
   card: {
     gap: 4,
-    padding: 14,
+    padding: 12,
     borderWidth: 2,
-    borderColor: colors.separator,
+    borderColor: colors.outline,
     borderRadius: RADIUS,
   },
   selected: {borderColor: colors.accent, backgroundColor: colors.surface},

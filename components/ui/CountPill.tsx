@@ -21,7 +21,7 @@ const useStyles = createStyles(({colors}) => ({
     minWidth: 32,
     paddingHorizontal: 10,
     paddingVertical: 2,
-    borderRadius: 12,
+    borderRadius: 999,
     backgroundColor: colors.primary,
   },
 }));

@@ -35,34 +35,48 @@ export function Dialog({
   onCancel,
 }: Props) {
   const {t} = useTranslation();
+  const actions = (
+    <View style={styles.footer}>
+      {error !== undefined && <InlineError message={error} />}
+      <View style={styles.actions}>
+        <Button
+          variant={isDestructive ? 'destructive' : 'primary'}
+          label={confirmLabel}
+          isBusy={isBusy}
+          onPress={onConfirm}
+          style={styles.action}
+        />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={onCancel}
+          style={styles.action}
+        />
+      </View>
+    </View>
+  );
   return (
-    <Overlay label={title} position="center" onDismiss={onCancel}>
+    <Overlay
+      label={title}
+      position="center"
+      footer={actions}
+      onDismiss={onCancel}
+    >
       <View style={styles.content}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="subtitle">
           {title}
         </Text>
         {message !== undefined && <Text color="secondary">{message}</Text>}
         {children}
-        {error !== undefined && <InlineError message={error} />}
-        <View style={styles.actions}>
-          <Button
-            variant={isDestructive ? 'destructive' : 'primary'}
-            label={confirmLabel}
-            isBusy={isBusy}
-            onPress={onConfirm}
-          />
-          <Button
-            variant="secondary"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={onCancel}
-          />
-        </View>
       </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 12, padding: 20},
-  actions: {gap: 8, marginTop: 8},
+  content: {gap: 12, padding: 20, paddingBottom: 8},
+  footer: {gap: 12, padding: 20, paddingTop: 12},
+  // Side by side if both labels fit, and otherwise with the confirmation on top.
+  actions: {flexDirection: 'row-reverse', flexWrap: 'wrap', gap: 8},
+  action: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
 });

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {useLayout} from '../../stylesheets/layout';
 import {useTheme} from '../../stylesheets/theme';
 import {TONE_COLORS, type Tone} from '../../stylesheets/tokens';
 import {Icon} from './Icon';
@@ -28,6 +29,7 @@ export function EmptyState({
   children,
 }: Props) {
   const {colors} = useTheme();
+  const {isShort} = useLayout();
   const {color, background} = TONE_COLORS[tone];
   return (
     <ScrollView
@@ -38,16 +40,26 @@ export function EmptyState({
         style={[
           styles.circle,
           drawing ? styles.large : styles.small,
+          isShort && (drawing ? styles.reducedLarge : styles.reducedSmall),
           {backgroundColor: colors[background]},
         ]}
       >
         {icon ? (
-          <Icon icon={icon} color={color} size={48} strokeWidth={1.7} />
+          <Icon
+            icon={icon}
+            color={color}
+            size={isShort ? 36 : 48}
+            strokeWidth={1.7}
+          />
         ) : (
-          drawing
+          <View style={isShort && styles.reducedDrawing}>{drawing}</View>
         )}
       </View>
-      <Text role="heading" variant="title" align="center">
+      <Text
+        role="heading"
+        variant={isShort ? 'subtitle' : 'title'}
+        align="center"
+      >
         {title}
       </Text>
       <Text color="secondary" align="center" style={styles.column}>
@@ -66,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    padding: 32,
+    padding: 24,
   },
   circle: {
     alignItems: 'center',
@@ -76,6 +88,10 @@ const styles = StyleSheet.create({
   },
   large: {width: 168, height: 168},
   small: {width: 112, height: 112},
-  column: {width: '100%', maxWidth: 400},
+  // On a short screen the picture gives way, so that the action stays in view.
+  reducedLarge: {width: 104, height: 104, marginBottom: 4},
+  reducedSmall: {width: 76, height: 76, marginBottom: 4},
+  reducedDrawing: {transform: [{scale: 0.62}]},
+  column: {width: '100%', maxWidth: 360},
   actions: {gap: 8, marginTop: 12},
 });

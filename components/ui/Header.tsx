@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
+import {useLayout} from '../../stylesheets/layout';
 import {createStyles} from '../../stylesheets/theme';
 import {MAX_BAR_FONT_SCALE, TOUCH_TARGET} from '../../stylesheets/tokens';
 import {IconButton} from './IconButton';
@@ -32,6 +33,9 @@ export function Header({
   children,
 }: Props) {
   const styles = useStyles();
+  const {isNarrow} = useLayout();
+  // Beside several actions, a narrow screen needs both lines for the title.
+  const isTitleWrapped = isNarrow && titleAlign === 'start';
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
       <View style={styles.row}>
@@ -42,9 +46,9 @@ export function Header({
           {typeof title === 'string' ? (
             <Text
               role="heading"
-              variant="heading"
+              variant={isTitleWrapped ? 'label' : 'heading'}
               color="onSolid"
-              numberOfLines={1}
+              numberOfLines={isTitleWrapped ? 2 : 1}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {title}
@@ -52,7 +56,7 @@ export function Header({
           ) : (
             title
           )}
-          {subtitle !== undefined && (
+          {subtitle !== undefined && !isTitleWrapped && (
             <Text
               variant="caption"
               color="onSolidMuted"

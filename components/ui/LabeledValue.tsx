@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useLayout} from '../../stylesheets/layout';
 import {Text} from './Text';
 
 type Props = {
@@ -11,8 +12,10 @@ type Props = {
 };
 
 export function LabeledValue({label, value, isWide = false}: Props) {
+  const {hasLargeText, isTablet} = useLayout();
+  const isSingleColumn = hasLargeText && !isTablet;
   return (
-    <View style={isWide ? styles.wide : styles.half}>
+    <View style={isWide || isSingleColumn ? styles.wide : styles.half}>
       <Text variant="captionStrong" color="accent">
         {label}
       </Text>
@@ -21,7 +24,7 @@ export function LabeledValue({label, value, isWide = false}: Props) {
   );
 }
 
-/** Lays `LabeledValue`s out in pairs. */
+/** Lays `LabeledValue`s out in pairs, or in one column with large text. */
 export function ValueGrid({children}: {children: ReactNode}) {
   return <View style={styles.grid}>{children}</View>;
 }

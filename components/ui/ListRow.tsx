@@ -3,10 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
+import {useLayout} from '../../stylesheets/layout';
 import {createStyles} from '../../stylesheets/theme';
 import {
   LARGE_TOUCH_TARGET,
   PAGE_MARGIN,
+  TYPOGRAPHY,
   type ColorName,
 } from '../../stylesheets/tokens';
 import {Icon} from './Icon';
@@ -16,18 +18,23 @@ type Props = {
   /** Usually a `Tile` or an `Avatar`. */
   leading?: ReactNode;
   title: string;
+  /** At the end of the title's line, where it leaves the other lines their width. */
+  titleAccessory?: ReactNode;
   subtitle?: string;
   /** Further lines under the subtitle. */
   children?: ReactNode;
-  /** Stacked and aligned right. A row that holds a button here takes no `onPress`. */
+  /** Aligned right, or below large text. A row that holds a button here takes no `onPress`. */
   trailing?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
 };
 
+const getMaxLineCount = (hasLargeText: boolean) => (hasLargeText ? 4 : 2);
+
 export function ListRow({
   leading,
   title,
+  titleAccessory,
   subtitle,
   children,
   trailing,
@@ -35,21 +42,38 @@ export function ListRow({
   onPress,
 }: Props) {
   const styles = useStyles();
+  const {hasLargeText} = useLayout();
+  const lineCount = getMaxLineCount(hasLargeText);
+  const titleText = (
+    <Text variant="heading" numberOfLines={lineCount} style={styles.shrinking}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2}>
-          {title}
-        </Text>
+        {titleAccessory ? (
+          <View style={styles.titleLine}>
+            {titleText}
+            {titleAccessory}
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle !== undefined && (
-          <Text variant="detail" color="secondary" numberOfLines={2}>
+          <Text variant="detail" color="secondary" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         )}
         {children}
+        {trailing && hasLargeText ? (
+          <View style={styles.below}>{trailing}</View>
+        ) : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !hasLargeText ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : null}
       {hasChevron && <Icon icon={ChevronRight} color="secondary" size={20} />}
     </>
   );
@@ -82,14 +106,19 @@ export function IconLine({
   isStrong = false,
 }: IconLineProps) {
   const styles = useStyles();
+  const {fontScale, hasLargeText} = useLayout();
+  const variant = isStrong ? 'captionStrong' : 'detail';
+  const lineHeight = TYPOGRAPHY[variant].lineHeight * fontScale;
   return (
     <View style={styles.iconLine}>
-      <Icon icon={icon} color={color} size={14} />
+      <View style={[styles.firstLine, {height: lineHeight}]}>
+        <Icon icon={icon} color={color} size={hasLargeText ? 20 : 14} />
+      </View>
       <Text
-        variant={isStrong ? 'captionStrong' : 'detail'}
+        variant={variant}
         color={color}
-        numberOfLines={2}
-        style={styles.iconLineText}
+        numberOfLines={getMaxLineCount(hasLargeText)}
+        style={styles.shrinking}
       >
         {text}
       </Text>
@@ -109,8 +138,16 @@ const useStyles = createStyles(({colors}) => ({
     borderBottomColor: colors.separator,
   },
   pressed: {backgroundColor: colors.surface},
-  texts: {flex: 1, gap: 1},
+  texts: {flex: 1, gap: 2},
   trailing: {maxWidth: '42%', alignItems: 'flex-end', gap: 6},
-  iconLine: {flexDirection: 'row', alignItems: 'center', gap: 5},
-  iconLineText: {flexShrink: 1},
+  below: {alignItems: 'flex-start', gap: 6, paddingTop: 6},
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  iconLine: {flexDirection: 'row', gap: 5},
+  firstLine: {justifyContent: 'center'},
+  shrinking: {flexShrink: 1},
 }));

@@ -2,8 +2,12 @@ import {StyleSheet} from 'react-native';
 
 import {Text} from './Text';
 
-/** The line of totals under a list. */
+/** A number with its separators. The group keeps it in the result of `split`, at odd indexes. */
+const NUMBER_PATTERN = /(\d(?:[\d.,’\s]*\d)?)/;
+
+/** The line of totals under a list, with its numbers in bold. */
 export function ListTotals({parts}: {parts: string[]}) {
+  const segments = parts.join(' · ').split(NUMBER_PATTERN);
   return (
     <Text
       variant="detail"
@@ -11,7 +15,15 @@ export function ListTotals({parts}: {parts: string[]}) {
       align="center"
       style={styles.totals}
     >
-      {parts.join(' · ')}
+      {segments.map((segment, index) =>
+        index % 2 === 0 ? (
+          segment
+        ) : (
+          <Text key={index} variant="label">
+            {segment}
+          </Text>
+        ),
+      )}
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet, View} from 'react-native';
 
+import {useLayout} from '../../stylesheets/layout';
 import {
   PAGE_MARGIN,
   TONE_COLORS,
@@ -18,7 +19,7 @@ type Props = {
   title?: string;
   message: string;
   action?: {label: string; onPress: () => void};
-  /** Runs from edge to edge under the header, with its action on the same line. */
+  /** Runs from edge to edge under the header, with its action on the same line if there is room. */
   isStrip?: boolean;
 };
 
@@ -32,10 +33,12 @@ export function Notice({
   isStrip = false,
 }: Props) {
   const {color} = TONE_COLORS[tone];
+  const {isNarrow} = useLayout();
+  const isActionInline = isStrip && !isNarrow;
   const actionLink = action && (
     <Touchable
       onPress={action.onPress}
-      style={[styles.action, !isStrip && styles.actionBelow]}
+      style={[styles.action, !isActionInline && styles.actionBelow]}
     >
       <Text variant="label" color={color} style={styles.underlined}>
         {action.label}
@@ -54,9 +57,9 @@ export function Notice({
         <Text variant="detail" color={isStrip ? color : 'text'}>
           {message}
         </Text>
-        {!isStrip && actionLink}
+        {!isActionInline && actionLink}
       </View>
-      {isStrip && actionLink}
+      {isActionInline && actionLink}
     </Card>
   );
 }
@@ -70,10 +73,11 @@ const styles = StyleSheet.create({
     borderRadius: 0,
   },
   texts: {flex: 1, gap: 2},
-  stripTexts: {paddingVertical: 12},
+  stripTexts: {paddingVertical: 10},
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    paddingVertical: 12,
     justifyContent: 'center',
   },
   actionBelow: {alignSelf: 'flex-start', marginTop: -6, marginBottom: -12},

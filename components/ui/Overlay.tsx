@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useLayout} from '../../stylesheets/layout';
 import {createStyles} from '../../stylesheets/theme';
 import {ModalLayer} from './OverlayHost';
 import {useFocusedInputScroll} from './useFocusedInputScroll';
@@ -19,12 +20,15 @@ type Props = {
   position: 'center' | 'bottom';
   onDismiss: () => void;
   children: ReactNode;
+  /** Stays in view while `children` scroll, unless large text would leave them no room. */
+  footer?: ReactNode;
 };
 
 /** A modal panel over a dimmed screen. It is open for as long as it is mounted. */
-export function Overlay({label, position, onDismiss, children}: Props) {
+export function Overlay({label, position, onDismiss, children, footer}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {hasLargeText} = useLayout();
   const insets = useSafeAreaInsets();
   const scrollProps = useFocusedInputScroll();
   return (
@@ -50,7 +54,9 @@ export function Overlay({label, position, onDismiss, children}: Props) {
               keyboardShouldPersistTaps="handled"
             >
               {children}
+              {hasLargeText && footer}
             </ScrollView>
+            {!hasLargeText && footer}
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -61,7 +67,7 @@ export function Overlay({label, position, onDismiss, children}: Props) {
 const useStyles = createStyles(({colors}) => ({
   scrim: {flex: 1, backgroundColor: colors.scrim},
   frame: {flex: 1, alignItems: 'center', pointerEvents: 'box-none'},
-  center: {justifyContent: 'center', padding: 20},
+  center: {justifyContent: 'center', padding: 16},
   bottom: {justifyContent: 'flex-end', padding: 8},
   panel: {
     width: '100%',

@@ -2,11 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {createStyles} from '../../stylesheets/theme';
-import {PAGE_MARGIN} from '../../stylesheets/tokens';
+import {PAGE_MARGIN, RADIUS} from '../../stylesheets/tokens';
 import {Tile} from './Tile';
 
-/** Grey rows in the shape of a list that is loading. */
-export function SkeletonRows({rowCount = 6}: {rowCount?: number}) {
+type Props = {
+  /** The heights of the cards above the rows. */
+  cardHeights?: number[];
+  rowCount?: number;
+};
+
+/** Grey cards and rows in the shape of a screen that is loading. */
+export function SkeletonRows({cardHeights = [], rowCount = 6}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
@@ -16,6 +22,9 @@ export function SkeletonRows({rowCount = 6}: {rowCount?: number}) {
       aria-label={t('common.loading')}
       style={styles.list}
     >
+      {cardHeights.map((height, index) => (
+        <View key={index} style={[styles.card, {height}]} />
+      ))}
       {Array.from({length: rowCount}, (_, index) => (
         <View key={index} style={[styles.row, {opacity: 1 - index / rowCount}]}>
           <Tile />
@@ -31,6 +40,13 @@ export function SkeletonRows({rowCount = 6}: {rowCount?: number}) {
 
 const useStyles = createStyles(({colors}) => ({
   list: {flexShrink: 1, overflow: 'hidden'},
+  card: {
+    marginHorizontal: PAGE_MARGIN,
+    marginTop: 14,
+    marginBottom: 2,
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import {StyleSheet, Switch, View} from 'react-native';
+import {Pressable, StyleSheet, Switch, View} from 'react-native';
 
 import {useTheme} from '../../stylesheets/theme';
 import {LARGE_TOUCH_TARGET} from '../../stylesheets/tokens';
@@ -15,14 +15,20 @@ export function SwitchRow({label, description, value, onChange}: Props) {
   const {colors} = useTheme();
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      {/* A glove finds the label more easily. Screen readers use the switch. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.texts}
+      >
         <Text variant="strong">{label}</Text>
         {description !== undefined && (
           <Text variant="detail" color="secondary">
             {description}
           </Text>
         )}
-      </View>
+      </Pressable>
       <Switch
         // Switch passes its props straight to a native view, which knows no aria-label.
         accessibilityLabel={label}

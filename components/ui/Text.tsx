@@ -1,7 +1,11 @@
 import {Text as NativeText, type TextProps} from 'react-native';
 
 import {useTheme} from '../../stylesheets/theme';
-import {TYPOGRAPHY, type ColorName} from '../../stylesheets/tokens';
+import {
+  MAX_FONT_SCALES,
+  TYPOGRAPHY,
+  type ColorName,
+} from '../../stylesheets/tokens';
 
 type Props = TextProps & {
   variant?: keyof typeof TYPOGRAPHY;
@@ -19,6 +23,7 @@ export function Text({
   const {colors} = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TYPOGRAPHY[variant],

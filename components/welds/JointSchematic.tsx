@@ -3,16 +3,20 @@ import {View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 
 import type {Weld} from '../../models/api';
+import {useLayout} from '../../stylesheets/layout';
 import {createStyles, useTheme} from '../../stylesheets/theme';
 import {RADIUS} from '../../stylesheets/tokens';
 import {useFormat} from '../../translation/useFormat';
 import {Text} from '../ui/Text';
 
-const HEIGHT = 150;
-const FITTING_WIDTH = 120;
+const HEIGHT = 156;
+const REGULAR_FITTING = {width: 120, terminalInset: 12, coilCount: 6};
+const NARROW_FITTING = {width: 92, terminalInset: 3, coilCount: 4};
+const TERMINAL_WIDTH = 9;
+const COIL_INSET = 11;
+const COIL_SPACING = 7;
 const PIPE_TOP = 76;
 const PIPE_HEIGHT = 38;
-const COIL_XS = [11, 18, 25, 32, 39, 46, 74, 81, 88, 95, 102, 109];
 const COIL_YS = [PIPE_TOP - 4, PIPE_TOP + PIPE_HEIGHT + 4];
 /** The values have fixed positions on the drawing, which leaves little room to grow. */
 const MAX_FONT_SCALE = 1.15;
@@ -76,36 +80,51 @@ export function JointSchematic({weld}: Props) {
 
 function Fitting() {
   const {colors} = useTheme();
+  const {width, terminalInset, coilCount} = useLayout().isNarrow
+    ? NARROW_FITTING
+    : REGULAR_FITTING;
+  const cableX = terminalInset + TERMINAL_WIDTH / 2;
+  const coilXs = Array.from(
+    {length: coilCount},
+    (_, index) => COIL_INSET + index * COIL_SPACING,
+  ).flatMap(x => [x, width - x]);
   return (
     <View aria-hidden>
-      <Svg width={FITTING_WIDTH} height={HEIGHT}>
+      <Svg width={width} height={HEIGHT}>
         <Rect
-          x={58}
+          x={width / 2 - 2}
           y={PIPE_TOP}
           width={4}
           height={PIPE_HEIGHT}
           fill={colors.surface}
         />
         <G fill={colors.accent}>
-          <Rect y={PIPE_TOP - 13} width={FITTING_WIDTH} height={13} rx={4} />
+          <Rect y={PIPE_TOP - 13} width={width} height={13} rx={4} />
+          <Rect y={PIPE_TOP + PIPE_HEIGHT} width={width} height={13} rx={4} />
           <Rect
-            y={PIPE_TOP + PIPE_HEIGHT}
-            width={FITTING_WIDTH}
-            height={13}
-            rx={4}
+            x={terminalInset}
+            y={50}
+            width={TERMINAL_WIDTH}
+            height={16}
+            rx={3}
           />
-          <Rect x={12} y={50} width={9} height={16} rx={3} />
-          <Rect x={99} y={50} width={9} height={16} rx={3} />
+          <Rect
+            x={width - terminalInset - TERMINAL_WIDTH}
+            y={50}
+            width={TERMINAL_WIDTH}
+            height={16}
+            rx={3}
+          />
         </G>
         <Path
-          d="M16.5 50V36q0-8 8-8h3M103.5 50V36q0-8-8-8h-3"
+          d={`M${cableX} 50V36q0-8 8-8h2M${width - cableX} 50V36q0-8-8-8h-2`}
           fill="none"
           stroke={colors.accent}
           strokeWidth={2}
         />
         <G fill={colors.create}>
           {COIL_YS.flatMap(y =>
-            COIL_XS.map(x => <Circle key={`${x} ${y}`} cx={x} cy={y} r={2} />),
+            coilXs.map(x => <Circle key={`${x} ${y}`} cx={x} cy={y} r={2} />),
           )}
         </G>
       </Svg>
@@ -164,12 +183,12 @@ const useStyles = createStyles(({colors}) => ({
   voltage: {position: 'absolute', top: 17},
   values: {
     position: 'absolute',
-    left: 14,
-    right: 14,
+    left: 12,
+    right: 12,
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
   upperValues: {top: 12},
   lowerValues: {top: PIPE_TOP + 8},
-  onPipe: {flexDirection: 'column-reverse', gap: 18},
+  onPipe: {flexDirection: 'column-reverse', gap: 22},
 }));

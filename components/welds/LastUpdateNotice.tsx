@@ -41,6 +41,7 @@ export function LastUpdateNotice({updatedAtMs}: Props) {
     <View aria-live="polite" style={styles.strip}>
       <IconLine
         icon={History}
+        color="warning"
         text={t(isOnline ? 'welds.serverUnreachable' : 'welds.lastUpdate', {
           time,
         })}
@@ -51,9 +52,8 @@ export function LastUpdateNotice({updatedAtMs}: Props) {
 
 const useStyles = createStyles(({colors}) => ({
   strip: {
-    alignItems: 'center',
-    paddingHorizontal: PAGE_MARGIN,
+    paddingHorizontal: PAGE_MARGIN + 3,
     paddingVertical: 6,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.warningBackground,
   },
 }));

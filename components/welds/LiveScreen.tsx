@@ -9,15 +9,17 @@ import {EmptyState} from '../ui/EmptyState';
 import {FittingDrawing} from '../ui/FittingDrawing';
 import {Screen} from '../ui/Screen';
 import {TodayCard} from './TodayCard';
+import {TotalsCard} from './TotalsCard';
 import {FEED_FILTER} from './useWeldList';
 import {WeldList} from './WeldList';
 
 export function LiveScreen() {
+  const {status} = useCurrentProject();
   return (
     <Screen>
       <WeldList
         filter={FEED_FILTER}
-        header={<TodayCard />}
+        header={status === 'completed' ? <TotalsCard /> : <TodayCard />}
         emptyState={<EmptyFeed />}
       />
     </Screen>

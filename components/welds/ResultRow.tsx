@@ -1,11 +1,9 @@
 import type {ComponentProps, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {useLayout} from '../../stylesheets/layout';
 import {ListRow} from '../ui/ListRow';
 import {Text} from '../ui/Text';
-
-/** In dp at the default font size. */
-const MIN_TWO_COLUMN_WIDTH = 350;
 
 type Props = Omit<ComponentProps<typeof ListRow>, 'trailing'> & {
   badge: ReactNode;
@@ -14,8 +12,8 @@ type Props = Omit<ComponentProps<typeof ListRow>, 'trailing'> & {
 
 /** A row with its result on the right, or below the text on a small phone or with large text. */
 export function ResultRow({badge, figures, children, ...rowProps}: Props) {
-  const {width, fontScale} = useWindowDimensions();
-  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const {hasLargeText, isNarrow} = useLayout();
+  const hasTwoColumns = !isNarrow && !hasLargeText;
   const result = (
     <>
       {badge}

@@ -16,6 +16,7 @@ import {useServices} from '../ServicesContext';
 import {PullToRefresh} from '../ui/PullToRefresh';
 import {QueryState} from '../ui/QueryState';
 import {SectionLabel} from '../ui/SectionLabel';
+import {SkeletonRows} from '../ui/SkeletonRows';
 import {useToday} from './useToday';
 import {useWeldList} from './useWeldList';
 import {WeldListFooter} from './WeldListFooter';
@@ -69,7 +70,14 @@ export function WeldList({filter, header, emptyState}: Props) {
   );
 
   if (welds.length === 0) {
-    return query.data ? emptyState : <QueryState query={query} />;
+    return query.data ? (
+      emptyState
+    ) : (
+      <QueryState
+        query={query}
+        skeleton={<SkeletonRows cardHeights={header && [84]} />}
+      />
+    );
   }
   return (
     <FlashList

@@ -62,7 +62,7 @@ export function WeldTile({
     <Tile>
       <FittingDrawing componentType={weld.componentType} width={48} />
       <Text
-        variant="heading"
+        variant={weld.unitWeldNo < 100_000 ? 'heading' : 'captionStrong'}
         color="accent"
         allowFontScaling={false}
         adjustsFontSizeToFit

@@ -1,7 +1,7 @@
 /** Synthetic ISO 13950 codes. They describe no real product. */
 export const SAMPLE_FITTINGS = {
   coupler: {
-    barcode: '950107321103408521803377',
+    barcode: '950107321103408521190378',
     componentType: 'coupler',
     diameterMm: 110,
     manufacturerCode: 'AG',

@@ -6,6 +6,7 @@ import {useCurrentProject} from '../../projects/ProjectProvider';
 import {Notice} from '../../ui/Notice';
 import {QueryState} from '../../ui/QueryState';
 import {ScrollContent} from '../../ui/Screen';
+import {SkeletonRows} from '../../ui/SkeletonRows';
 import {JointSchematic} from '../JointSchematic';
 import {PhotoStrip} from './PhotoStrip';
 import {useWeld} from './useWeld';
@@ -22,7 +23,14 @@ export const WeldPage = memo(function Page({weldId, isActive}: Props) {
   const project = useCurrentProject();
   const {query, weld, syncState, photos, history} = useWeld(project.id, weldId);
   if (!weld) {
-    return <QueryState query={query} />;
+    return (
+      <QueryState
+        query={query}
+        skeleton={
+          <SkeletonRows cardHeights={[64, 156, 120, 160]} rowCount={0} />
+        }
+      />
+    );
   }
   return (
     <ScrollContent>

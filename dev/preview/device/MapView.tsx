@@ -78,7 +78,14 @@ export function MapView({
     created.fitBounds(initialBounds);
     L.gridLayer({tileSize: 64}).addTo(created);
     setMap(created);
+    const observer = new ResizeObserver(([entry]) => {
+      if (entry?.contentRect.width) {
+        created.invalidateSize();
+      }
+    });
+    observer.observe(container.current);
     return () => {
+      observer.disconnect();
       created.remove();
     };
   }, [initialBounds, isInteractive]);

@@ -2,7 +2,7 @@ export const protocols = {
   title: 'Export',
   format: 'Format',
   formats: {
-    pdf: 'Schweißprotokoll',
+    pdf: 'Schweiß\u00ADprotokoll',
     xls: 'Excel-Mappe',
     csv: 'Mit Komma getrennt',
     dsv: 'Eigenes Trennzeichen',
