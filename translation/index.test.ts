@@ -19,3 +19,14 @@ test('formats different counts with one number format', () => {
   expect(createFormat).not.toHaveBeenCalled();
   createFormat.mockRestore();
 });
+
+test.each([
+  ['fr-FR', 0, '0 soudure'],
+  ['es-ES', 0, '0 soldaduras'],
+  ['it-IT', 1_000_000, '1.000.000 di saldature'],
+  ['nl-BE', 1200, '1.200 lassen'],
+])('in %s, counts %d welds as "%s"', (languageTag, count, expected) => {
+  initTranslation([languageTag]);
+
+  expect(i18next.t('common.weldCount', {count})).toBe(expected);
+});

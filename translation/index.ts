@@ -3,6 +3,10 @@ import {initReactI18next} from 'react-i18next';
 
 import * as de from './resources/de';
 import * as en from './resources/en';
+import * as es from './resources/es';
+import * as fr from './resources/fr';
+import * as it from './resources/it';
+import * as nl from './resources/nl';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,9 +15,13 @@ declare module 'i18next' {
 }
 
 /** The type makes a key that is missing in any language a compile error. */
-const resources: Record<string, {translation: typeof en}> = {
+export const resources: Record<string, {translation: typeof en}> = {
   de: {translation: de},
   en: {translation: en},
+  es: {translation: es},
+  fr: {translation: fr},
+  it: {translation: it},
+  nl: {translation: nl},
 };
 
 /** Returns the first supported tag, with its region, which decides date and number formats. */

@@ -19,14 +19,15 @@ class Catalogue:
     """The messages of one package, read from its flat `messages/<language>.toml` files."""
 
     def __init__(self, package: str) -> None:
+        directory = files(package) / "messages"
         self.messages: dict[Language, dict[str, str]] = {
-            Language(file.name.removesuffix(".toml")): tomllib.loads(file.read_text("utf-8"))
-            for file in (files(package) / "messages").iterdir()
+            language: tomllib.loads((directory / f"{language}.toml").read_text("utf-8"))
+            for language in Language
         }
 
     def get_text(self, language: Language, key: str, /, **values: object) -> str:
-        """Fill the message's `{placeholders}`. A language without a file gets English."""
-        return self.messages.get(language, self.messages[Language.EN])[key].format(**values)
+        """Fill the message's `{placeholders}` from `values`."""
+        return self.messages[language][key].format(**values)
 
 
 async def get_request_language(request: Request) -> Language:

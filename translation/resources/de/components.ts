@@ -6,7 +6,7 @@ export const components = {
   clearSearch: 'Suche löschen',
   scan: 'Etikett scannen',
   scanHint:
-    'Richten Sie die Kamera auf den Barcode oder das Chargenetikett eines Formteils.',
+    'Richten Sie die Kamera auf den Barcode oder den Rückverfolgbarkeitscode eines Formteils.',
   cameraDenied:
     'Erlauben Sie die Kamera in den Einstellungen, oder tippen Sie den Code ein.',
   status: 'Status',

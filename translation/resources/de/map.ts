@@ -1,6 +1,6 @@
 export const map = {
-  filterLabel: 'Schweißungen nach Ergebnis zeigen',
-  filters: {all: 'Alle', ok: 'OK', failed: 'Fehlerhaft', invalid: 'Ungültig'},
+  filterLabel: 'Schweißungen nach Ergebnis anzeigen',
+  filters: {all: 'Alle', ok: 'OK', failed: 'Fehler', invalid: 'Ungültig'},
   pins: {
     ok: 'Schweißung OK',
     failed: 'Fehlerhafte Schweißung',
@@ -11,10 +11,10 @@ export const map = {
   cluster:
     'Gruppe aus {{pinCount, number}} Schweißungen, {{failedCount, number}} fehlerhaft',
   ownPosition: 'Ihr Standort',
-  showAll: 'Alle Markierungen zeigen',
-  showSatellite: 'Satellitenbild zeigen',
-  showStandard: 'Straßenkarte zeigen',
-  showOwnPosition: 'Meinen Standort zeigen',
+  showAll: 'Alle Markierungen anzeigen',
+  showSatellite: 'Satellitenbild anzeigen',
+  showStandard: 'Straßenkarte anzeigen',
+  showOwnPosition: 'Meinen Standort anzeigen',
   locationDenied:
     'Erlauben Sie Trenchlog in den Einstellungen den Zugriff auf Ihren Standort, um ihn zu sehen.',
   locationUnavailable:
@@ -29,6 +29,6 @@ export const map = {
   unavailableTitle: 'Die Karte ist nicht verfügbar',
   unavailableMessage:
     'Diese Version der App hat keine Karte. Jede Schweißung zeigt weiterhin ihre Koordinaten.',
-  showList: 'Alle Schweißungen zeigen',
+  showList: 'Alle Schweißungen anzeigen',
   allWeldsTitle: 'Alle Schweißungen',
 };

@@ -25,7 +25,7 @@ export const pairing = {
     unreachable:
       'Das Gerät antwortet nicht. Prüfen Sie, ob es eingeschaltet und in der Nähe ist.',
     incompatible:
-      'Dieses Gerät sendet seine Protokolle in einer Form, die Trenchlog nicht lesen kann.',
+      'Dieses Gerät sendet seine Datensätze in einer Form, die Trenchlog nicht lesen kann.',
   },
   bluetooth: {
     offTitle: 'Bluetooth ist aus',

@@ -13,7 +13,7 @@ export const sync = {
   offlineWithUnsent:
     'Offline. Ihre Schweißungen werden gesendet, sobald Sie Empfang haben.',
   sessionExpired:
-    'Ihre Anmeldung ist abgelaufen. Melden Sie sich mit derselben E-Mail-Adresse an, dann werden offene Schweißungen gesendet.',
+    'Ihre Sitzung ist beendet. Melden Sie sich mit derselben E-Mail-Adresse an, dann werden offene Schweißungen gesendet.',
   emptyTitle: 'Nichts zu senden',
   emptyMessage:
     'Schweißungen und Fotos, die Sie ohne Empfang speichern, warten hier, bis sie im Büro ankommen.',
@@ -26,7 +26,7 @@ export const sync = {
   waitingForWeld: 'Wartet auf die Schweißung',
   waitingForNetwork: 'Wartet auf Empfang',
   nextTrySeconds: 'Neuer Versuch in {{seconds}} s',
-  nextTryMinutes: 'Neuer Versuch in {{minutes}} min',
+  nextTryMinutes: 'Neuer Versuch in {{minutes}} Min.',
   retryAll: 'Alle erneut senden',
   retryWeld: 'Schweißung {{weldNo}} erneut senden',
   retryPhoto: 'Foto {{photoNo}} zu Schweißung {{weldNo}} erneut senden',

@@ -27,7 +27,7 @@ export const weldDetail = {
   unitResult: 'Ergebnis laut Gerät',
   coolingTime: 'Abkühlzeit',
   unitClock: 'Start laut Geräteuhr',
-  recordSource: 'Protokoll',
+  recordSource: 'Datensatz',
   recordReceived: 'Automatisch empfangen',
   recordSelected: 'Vom Schweißer aus dem Gerät gewählt',
   photos: 'Fotos',
@@ -49,7 +49,8 @@ export const weldDetail = {
   locationErrors: {
     denied:
       'Erlauben Sie Trenchlog den Zugriff auf Ihren Standort, um die Entfernung zu sehen.',
-    unavailable: 'Schalten Sie die Ortung ein, um die Entfernung zu sehen.',
+    unavailable:
+      'Schalten Sie die Ortungsdienste ein, um die Entfernung zu sehen.',
   },
   history: {
     title: 'Verlauf',
@@ -69,7 +70,7 @@ export const weldDetail = {
     action: 'Als ungültig markieren',
     title: 'Schweißung {{number}} als ungültig markieren?',
     message:
-      'Sie bleibt im Protokoll und in Exporten, zählt aber nicht mehr als OK oder fehlerhaft. Das lässt sich nicht rückgängig machen.',
+      'Sie bleibt im Projekt und in Exporten, zählt aber nicht mehr als OK oder fehlerhaft. Das lässt sich nicht rückgängig machen.',
     label: 'Grund',
     required: 'Geben Sie den Grund ein.',
     confirm: 'Ungültig markieren',

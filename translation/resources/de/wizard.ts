@@ -13,7 +13,7 @@ export const wizard = {
   unitDisconnected: 'Schweißgerät, nicht verbunden',
   notAllowedTitle: 'Hier können Sie nichts erfassen',
   notAllowedMessage:
-    'Schweißer und Projektleiter können Schweißungen erfassen, solange ein Projekt aktiv ist.',
+    'Schweißer und Projektleitung können Schweißungen erfassen, solange ein Projekt aktiv ist.',
   draft: {
     title: 'Angefangene Schweißung',
     hasRecord: 'Schweißung {{weldNo}} ist noch nicht gespeichert',
@@ -22,7 +22,7 @@ export const wizard = {
     finish: 'Schweißung abschließen',
     unreadableTitle: 'Ihre angefangene Schweißung ist nicht lesbar',
     unreadableMessage:
-      'Versuchen Sie es erneut oder beginnen Sie neu. Wurde bereits geschweißt, können Sie das Protokoll in Schritt 3 aus dem Gerät übernehmen.',
+      'Versuchen Sie es erneut oder beginnen Sie neu. Wurde bereits geschweißt, können Sie den Datensatz in Schritt 3 aus dem Gerät übernehmen.',
     startOver: 'Neu beginnen',
   },
   leave: {
@@ -31,7 +31,7 @@ export const wizard = {
     discard: 'Schweißung verwerfen',
     confirmTitle: 'Schweißung {{weldNo}} verwerfen?',
     confirmMessage:
-      'Diese Verbindung ist bereits geschweißt. Wenn Sie sie verwerfen, fehlen Protokoll, Position und Fotos im Projekt.',
+      'Diese Verbindung ist bereits geschweißt. Wenn Sie sie verwerfen, fehlen Datensatz, Position und Fotos im Projekt.',
     confirm: 'Endgültig verwerfen',
     cancel: 'Schweißung behalten',
   },
@@ -75,7 +75,7 @@ export const wizard = {
     valid: 'Barcode gelesen, Prüfziffer stimmt',
     raw: 'Kein 24-stelliger Formteilcode. Er wird unverändert gespeichert.',
     locked:
-      'Die Schweißung ist aufgezeichnet. Ihr Barcode lässt sich nicht mehr ändern.',
+      'Die Schweißung ist erfasst. Ihr Barcode lässt sich nicht mehr ändern.',
     typeInstead: 'Code eintippen',
     scanAgain: 'Neu scannen',
     fieldLabel: 'Barcode des Formteils',
@@ -99,16 +99,16 @@ export const wizard = {
     next: 'Weiter: Schweißen',
   },
   repeat: {
-    title_one: '{{count, number}} gute Schweißung mit diesem Barcode',
-    title_other: '{{count, number}} gute Schweißungen mit diesem Barcode',
+    title_one: '{{count, number}} OK-Schweißung mit diesem Barcode',
+    title_other: '{{count, number}} OK-Schweißungen mit diesem Barcode',
     message:
       'Gleiche Formteile tragen denselben Barcode. Bestätigen Sie, dass dies eine neue Verbindung ist.',
     nearest: 'Die nächste ist {{distance}} m entfernt.',
     probableTitle: 'Diese Verbindung ist vielleicht schon geschweißt',
     probableMessage_one:
-      '{{count, number}} gute Schweißung hat diesen Barcode, weniger als {{distance}} m entfernt. Wahrscheinlich ist es dieselbe Verbindung.',
+      '{{count, number}} OK-Schweißung hat diesen Barcode, weniger als {{distance}} m entfernt. Wahrscheinlich ist es dieselbe Verbindung.',
     probableMessage_other:
-      '{{count, number}} gute Schweißungen haben diesen Barcode, die nächste weniger als {{distance}} m entfernt. Wahrscheinlich ist es dieselbe Verbindung.',
+      '{{count, number}} OK-Schweißungen haben diesen Barcode, die nächste weniger als {{distance}} m entfernt. Wahrscheinlich ist es dieselbe Verbindung.',
     confirm: 'Neue Verbindung bestätigen',
     confirmProbable: 'Trotzdem schweißen',
   },
@@ -119,22 +119,22 @@ export const wizard = {
     preparingHint: 'Starten Sie die Schweißung noch nicht.',
     welding: 'Schweißen',
     remaining: 'von {{total}} übrig',
-    reading: 'Protokoll wird gelesen',
+    reading: 'Datensatz wird gelesen',
     readingHint: 'Bleiben Sie beim Gerät.',
     disconnected: 'Kein Gerät verbunden',
     disconnectedHint: 'Verbinden Sie es vor dem Schweißen.',
     reconnecting: 'Wird neu verbunden',
-    reconnectingHint: 'Das Gerät behält das Protokoll so lange.',
-    needsRecord: 'Protokoll auswählen',
+    reconnectingHint: 'Das Gerät behält den Datensatz so lange.',
+    needsRecord: 'Datensatz auswählen',
     needsRecordHint: 'Oder auf eine neue Schweißung warten.',
     startedEarlier:
-      'Schweißung {{weldNo}} lief schon, als Sie diesen Schritt erreichten. Wenn es Ihre ist, wählen Sie ihr Protokoll aus, sobald sie beendet ist.',
+      'Schweißung {{weldNo}} lief schon, als Sie diesen Schritt erreichten. Wenn es Ihre ist, wählen Sie ihren Datensatz aus, sobald sie beendet ist.',
     otherUnit:
       'Diese Schweißung wartet auf Gerät {{serial}}, verbunden ist aber ein anderes.',
     counterReset:
       'Der Schweißzähler des Geräts wurde zurückgesetzt. Ihre Schweißung ist an der Nummer nicht mehr zu erkennen.',
     recordMissing:
-      'Das Gerät hat kein lesbares Protokoll der Schweißung {{weldNo}}.',
+      'Das Gerät hat keinen lesbaren Datensatz der Schweißung {{weldNo}}.',
     waitForNext: 'Auf die nächste Schweißung dieses Geräts warten',
     voltage: 'Spannung',
     energy: 'Energie',
@@ -148,24 +148,24 @@ export const wizard = {
     next: 'Weiter: Position',
   },
   records: {
-    open: 'Protokoll aus dem Gerät übernehmen',
-    title: 'Protokolle im Gerät',
+    open: 'Datensatz aus dem Gerät übernehmen',
+    title: 'Datensätze im Gerät',
     hint: 'Wählen Sie die Schweißung dieser Verbindung. Bereits erfasste werden nicht angezeigt.',
     name: 'Schweißung {{weldNo}}',
     summary: 'Gestartet {{age}} · {{durationS}} s',
     minutesAgo: 'vor {{value, number}} Min.',
     hoursAgo: 'vor {{value, number}} Std.',
     daysAgo: 'vor {{value, number}} Tagen',
-    emptyTitle: 'Keine offenen Protokolle',
+    emptyTitle: 'Keine offenen Datensätze',
     emptyMessage:
       'Das Gerät hat keine neuere Schweißung, die noch nicht erfasst ist.',
-    failedTitle: 'Die Protokolle konnten nicht gelesen werden',
+    failedTitle: 'Die Datensätze konnten nicht gelesen werden',
     failedMessage:
       'Gehen Sie näher an das Gerät und prüfen Sie, ob es eingeschaltet ist.',
     confirmTitle: 'Schweißung {{weldNo}} übernehmen?',
     confirmMessage:
-      'Sie wird diesem Formteil fest zugeordnet und als von Hand ausgewählt vermerkt.',
-    confirm: 'Protokoll übernehmen',
+      'Sie wird diesem Formteil fest zugeordnet und als aus dem Gerät gewählt vermerkt.',
+    confirm: 'Datensatz übernehmen',
   },
   position: {
     title: 'Position der Verbindung',
@@ -230,7 +230,7 @@ export const wizard = {
       'Nicht gespeichert, weil der Speicher des Telefons voll ist. Ihre Schweißung ist noch da. Geben Sie Speicher frei und speichern Sie erneut.',
   },
   result: {
-    ok: 'Schweißung {{weldNo}} ist in Ordnung',
+    ok: 'Schweißung {{weldNo}} ist OK',
     failed: 'Schweißung {{weldNo}} ist fehlerhaft',
     aborted: 'Schweißung {{weldNo}} wurde abgebrochen',
   },

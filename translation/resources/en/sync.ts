@@ -10,7 +10,7 @@ export const sync = {
   offline: 'Offline. You see what is saved on this phone.',
   offlineWithUnsent: 'Offline. Welds are sent once you have signal.',
   sessionExpired:
-    'Your sign-in has ended. Sign in again with the same email, and any unsent welds are sent.',
+    'Your session has ended. Sign in again with the same email, and any unsent welds are sent.',
   emptyTitle: 'Nothing to send',
   emptyMessage:
     'Welds and photos that you save without signal wait here until they reach the office.',
@@ -82,6 +82,6 @@ export const sync = {
     failedTitle: 'Not sent yet',
     failed: 'Everything is safe on this phone. The app keeps trying.',
     rejectedTitle: 'A weld could not be sent',
-    rejected: 'It stays on this phone. The Sync queue says what to do.',
+    rejected: 'It stays on this phone. The sync queue says what to do.',
   },
 };

@@ -1,0 +1,20 @@
+export const statistics = {
+  title: 'Estadísticas',
+  welds: 'Soldaduras',
+  okRate: 'Tasa OK',
+  failed: 'Con fallo o abortadas',
+  weldsPerDay: 'Soldaduras por día',
+  dayCounts: '{{date}}: {{ok, number}} OK, {{failed, number}} con fallo',
+  earlier: 'Días anteriores',
+  later: 'Días posteriores',
+  groupBy: 'Agrupar por',
+  groupings: {
+    welder: 'Soldador',
+    type: 'Tipo',
+    diameter: 'Diámetro',
+    unit: 'Máquina',
+    result: 'Resultado',
+  },
+  emptyTitle: 'Aún no hay cifras',
+  emptyMessage: 'Las cifras aparecen cuando se envía la primera soldadura.',
+};

@@ -1,0 +1,27 @@
+export const auth = {
+  tagline: 'Chaque soudure consignée\navant le remblai.',
+  title: 'Connexion ou inscription',
+  intro: 'Vous recevez un code par e-mail. Sans mot de passe.',
+  inviteIntro:
+    'Pour accepter votre invitation, saisissez l’adresse qui l’a reçue. Vous recevrez un code par e-mail.',
+  sendCode: 'Envoyer le code',
+  codeTitle: 'Saisissez le code',
+  codeSent: 'Nous avons envoyé 6 chiffres à {{email}}.',
+  codeLabel: 'Code de connexion',
+  codeIncomplete: 'Saisissez les 6 chiffres de l’e-mail.',
+  codeResent: 'Un nouveau code vous a été envoyé.',
+  signIn: 'Se connecter',
+  changeEmail: 'Changer d’e-mail',
+  resendCode: 'Renvoyer un code',
+  welcomeTitle: 'Bienvenue',
+  welcomeMessage:
+    'Vous utilisez le compte {{email}}. Présentez-vous à votre équipe.',
+  name: 'Votre nom',
+  nameHint: 'Il figure sur vos soudures et dans les rapports.',
+  nameRequired: 'Saisissez votre nom.',
+  company: 'Entreprise (facultatif)',
+  managesProjects: 'Je gère des projets',
+  managesProjectsHint: 'Permet de créer des projets et d’inviter une équipe.',
+  continue: 'Continuer',
+  useAnotherEmail: 'Utiliser un autre e-mail',
+};

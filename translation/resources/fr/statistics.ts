@@ -1,0 +1,20 @@
+export const statistics = {
+  title: 'Statistiques',
+  welds: 'Soudures',
+  okRate: 'Taux OK',
+  failed: 'Échec ou interruption',
+  weldsPerDay: 'Soudures par jour',
+  dayCounts: '{{date}} : {{ok, number}} OK, {{failed, number}} en échec',
+  earlier: 'Jours précédents',
+  later: 'Jours suivants',
+  groupBy: 'Grouper par',
+  groupings: {
+    welder: 'Soudeur',
+    type: 'Type',
+    diameter: 'Diamètre',
+    unit: 'Poste',
+    result: 'Résultat',
+  },
+  emptyTitle: 'Pas encore de chiffres',
+  emptyMessage: 'Les chiffres apparaissent dès l’envoi de la première soudure.',
+};

@@ -1,0 +1,27 @@
+export const auth = {
+  tagline: 'Ogni saldatura registrata\nprima del rinterro.',
+  title: 'Accedi o registrati',
+  intro: 'Ti inviamo un codice via email. Non serve una password.',
+  inviteIntro:
+    'Per accettare l’invito, inserisci l’indirizzo che lo ha ricevuto. Ti inviamo un codice via email.',
+  sendCode: 'Invia codice',
+  codeTitle: 'Inserisci il codice',
+  codeSent: 'Abbiamo inviato 6 cifre a {{email}}.',
+  codeLabel: 'Codice di accesso',
+  codeIncomplete: 'Inserisci tutte le 6 cifre dell’email.',
+  codeResent: 'Un nuovo codice è in arrivo.',
+  signIn: 'Accedi',
+  changeEmail: 'Cambia email',
+  resendCode: 'Invia un nuovo codice',
+  welcomeTitle: 'Ti diamo il benvenuto',
+  welcomeMessage:
+    'Hai eseguito l’accesso come {{email}}. Presentati alla tua squadra.',
+  name: 'Il tuo nome',
+  nameHint: 'Compare sulle tue saldature e nei verbali.',
+  nameRequired: 'Inserisci il tuo nome.',
+  company: 'Impresa (facoltativo)',
+  managesProjects: 'Gestisco progetti',
+  managesProjectsHint: 'Ti permette di creare progetti e invitare una squadra.',
+  continue: 'Continua',
+  useAnotherEmail: 'Usa un’altra email',
+};

@@ -1,0 +1,20 @@
+export const statistics = {
+  title: 'Statistiche',
+  welds: 'Saldature',
+  okRate: 'Quota OK',
+  failed: 'Con errore o interrotte',
+  weldsPerDay: 'Saldature al giorno',
+  dayCounts: '{{date}}: {{ok, number}} OK, {{failed, number}} con errore',
+  earlier: 'Giorni precedenti',
+  later: 'Giorni successivi',
+  groupBy: 'Raggruppa per',
+  groupings: {
+    welder: 'Saldatore',
+    type: 'Tipo',
+    diameter: 'Diametro',
+    unit: 'Saldatrice',
+    result: 'Esito',
+  },
+  emptyTitle: 'Ancora nessun dato',
+  emptyMessage: 'I dati compaiono dopo l’invio della prima saldatura.',
+};

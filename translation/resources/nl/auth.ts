@@ -1,0 +1,27 @@
+export const auth = {
+  tagline: 'Elke las vastgelegd\nvoor de sleuf dichtgaat.',
+  title: 'Inloggen of registreren',
+  intro: 'U krijgt een code per e-mail. Geen wachtwoord nodig.',
+  inviteIntro:
+    'Voer het adres in waarop u de uitnodiging hebt ontvangen. U krijgt een code per e-mail.',
+  sendCode: 'Code versturen',
+  codeTitle: 'Voer uw code in',
+  codeSent: 'We hebben 6 cijfers naar {{email}} gestuurd.',
+  codeLabel: 'Inlogcode',
+  codeIncomplete: 'Voer alle 6 cijfers uit de e-mail in.',
+  codeResent: 'Er is een nieuwe code onderweg.',
+  signIn: 'Inloggen',
+  changeEmail: 'E-mail wijzigen',
+  resendCode: 'Nieuwe code sturen',
+  welcomeTitle: 'Welkom',
+  welcomeMessage: 'U bent ingelogd als {{email}}. Stel u voor aan uw team.',
+  name: 'Uw naam',
+  nameHint: 'Die staat bij uw lassen en in de protocollen.',
+  nameRequired: 'Voer uw naam in.',
+  company: 'Bedrijf (optioneel)',
+  managesProjects: 'Ik leid projecten',
+  managesProjectsHint:
+    'Hiermee kunt u projecten aanmaken en een team uitnodigen.',
+  continue: 'Doorgaan',
+  useAnotherEmail: 'Ander e-mailadres gebruiken',
+};

@@ -1,0 +1,20 @@
+export const statistics = {
+  title: 'Statistieken',
+  welds: 'Lassen',
+  okRate: 'Aandeel OK',
+  failed: 'Mislukt of afgebroken',
+  weldsPerDay: 'Lassen per dag',
+  dayCounts: '{{date}}: {{ok, number}} OK, {{failed, number}} mislukt',
+  earlier: 'Eerdere dagen',
+  later: 'Latere dagen',
+  groupBy: 'Groeperen op',
+  groupings: {
+    welder: 'Lasser',
+    type: 'Type',
+    diameter: 'Diameter',
+    unit: 'Apparaat',
+    result: 'Resultaat',
+  },
+  emptyTitle: 'Nog geen cijfers',
+  emptyMessage: 'De cijfers verschijnen zodra de eerste las is verzonden.',
+};
