@@ -19,8 +19,9 @@ const Tabs = createBottomTabNavigator<ProjectTabParams>();
 
 export function ProjectTabs({route}: RootScreenProps<'Project'>) {
   const {t} = useTranslation();
+  const {projectId} = route.params;
   return (
-    <ProjectProvider projectId={route.params.projectId}>
+    <ProjectProvider key={projectId} projectId={projectId}>
       <ProjectHeader />
       <LiveUpdates />
       <Tabs.Navigator tabBar={renderTabBar} backBehavior="none">

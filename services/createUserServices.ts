@@ -3,6 +3,7 @@ import type {Services} from './createServices';
 import type {Unsubscribe} from './device/subscription';
 import {DraftService} from './draft/DraftService';
 import {queryKeys} from './queries/queryKeys';
+import {getComponentsQuery, getSummaryQuery} from './queries/welds';
 import {applyWeldUpdate, refreshQueries} from './queries/weldUpdates';
 import {createSyncEngine, type SyncEngine} from './sync/syncEngine';
 
@@ -30,12 +31,26 @@ export function createUserServices(
   }: Services,
   userId: string,
 ): UserServices {
+  const changedProjectIds = new Set<string>();
+
   function cacheConfirmedWeld(weld: Weld | WeldDetail) {
     // A request that was in flight at sign-out must not refill the cache.
     if (session.store.getState().user?.id !== userId) {
       return;
     }
     applyWeldUpdate(queryClient, weld);
+    changedProjectIds.add(weld.projectId);
+  }
+
+  function refreshCounts() {
+    // Weld counts have changed, or a rejection shows that a project has.
+    refreshQueries(queryClient, queryKeys.projects);
+    // Nothing observes a closed project, and its next opening may be offline.
+    for (const projectId of changedProjectIds) {
+      void queryClient.prefetchQuery(getSummaryQuery(api, projectId));
+      void queryClient.prefetchQuery(getComponentsQuery(api, projectId));
+    }
+    changedProjectIds.clear();
   }
 
   const sync = createSyncEngine({
@@ -60,10 +75,7 @@ export function createUserServices(
     start() {
       const subscriptions = [
         queryPersistence.watchQueries(userId),
-        // Weld counts have changed, or a rejection shows that a project has.
-        sync.watchOutcomes(() =>
-          refreshQueries(queryClient, queryKeys.projects),
-        ),
+        sync.watchOutcomes(refreshCounts),
         sync.startSync(),
         draft.start(),
       ];

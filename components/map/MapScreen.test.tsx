@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildWeld, PROJECT_ID} from '../../test/factories';
+import {pressByRole, renderProject} from '../../test/renderProject';
 import {renderScreen} from '../../test/renderScreen';
 import {createTestEnvironment} from '../../test/testEnvironment';
 import {ProjectProvider} from '../projects/ProjectProvider';
@@ -35,6 +36,23 @@ test('lists all three welds on one coordinate from a marker that shows the failu
   expect(unhandledActions[0].payload.params.weldIds.sort()).toEqual(
     welds.map(({id}) => id).sort(),
   );
+});
+
+test('lists the welds of a spot newest first', async () => {
+  const welds = [2, 3, 1].map(hour =>
+    buildWeld({
+      unitWeldNo: 7000 + hour,
+      startedAt: `2026-07-01T0${hour}:00:00Z`,
+    }),
+  );
+  await renderProject(await createTestEnvironment({welds}));
+  await pressByRole('tab', /Map/);
+
+  await pressByRole('button', /^Group of 3 welds/);
+
+  expect(
+    screen.getAllByText(/^700\d$/).map(({children}) => children.join('')),
+  ).toEqual(['7003', '7002', '7001']);
 });
 
 test('keeps only failed and aborted welds under the Failed filter', async () => {

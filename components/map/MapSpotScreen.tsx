@@ -18,35 +18,48 @@ import {Screen} from '../ui/Screen';
 import {Tile} from '../ui/Tile';
 import {OutcomeBadge} from '../welds/OutcomeBadge';
 import {useComponentName} from '../welds/useComponentName';
+import {FEED_FILTER, useWeldList} from '../welds/useWeldList';
 import {WeldRow} from '../welds/WeldRow';
 import {useProjectPins} from './useProjectPins';
 
 /** Lists welds whose pins lie too close together to be told apart at any zoom. */
 export function MapSpotScreen({route}: RootScreenProps<'MapSpot'>) {
-  const {t} = useTranslation();
   const {projectId, weldIds} = route.params;
-  const {pins} = useProjectPins(projectId);
-  const spotPins = useMemo(() => {
-    const spotIds = new Set(weldIds);
-    return pins.filter(({id}) => spotIds.has(id));
-  }, [pins, weldIds]);
   return (
     <ProjectProvider projectId={projectId}>
-      <Screen
-        header={
-          <Header
-            title={t('map.spotTitle')}
-            subtitle={t('common.weldCount', {count: spotPins.length})}
-          />
-        }
-      >
-        <FlashList
-          data={spotPins}
-          keyExtractor={pin => pin.id}
-          renderItem={({item}) => <SpotRow pin={item} />}
-        />
-      </Screen>
+      <SpotList weldIds={weldIds} />
     </ProjectProvider>
+  );
+}
+
+function SpotList({weldIds}: {weldIds: string[]}) {
+  const {t} = useTranslation();
+  const {pins} = useProjectPins(useCurrentProject().id);
+  const {welds} = useWeldList(FEED_FILTER, {refetchOnMount: false});
+  // Pins carry no time. The feed gives their order, and those beyond it are older.
+  const spotPins = useMemo(() => {
+    const spotIds = new Set(weldIds);
+    const feedIndexes = new Map(welds.map(({id}, index) => [id, index]));
+    const getFeedIndex = ({id}: Pin) => feedIndexes.get(id) ?? welds.length;
+    return pins
+      .filter(({id}) => spotIds.has(id))
+      .sort((first, second) => getFeedIndex(first) - getFeedIndex(second));
+  }, [pins, weldIds, welds]);
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('map.spotTitle')}
+          subtitle={t('common.weldCount', {count: spotPins.length})}
+        />
+      }
+    >
+      <FlashList
+        data={spotPins}
+        keyExtractor={pin => pin.id}
+        renderItem={({item}) => <SpotRow pin={item} />}
+      />
+    </Screen>
   );
 }
 

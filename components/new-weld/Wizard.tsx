@@ -36,7 +36,7 @@ export function Wizard({draft}: {draft: Draft}) {
   );
   const [subviewStep, setSubviewStep] = useState<DraftStep | null>(null);
   const [isLeaveMenuOpen, setIsLeaveMenuOpen] = useState(false);
-  const exitTo = useWizardExit(goBack);
+  const exitTo = useWizardExit(draft.project.id, goBack);
   const discard = useDiscardDraft(draft, () => exitTo('previous'));
   const isAwaitingRecord = draft.record === null;
 

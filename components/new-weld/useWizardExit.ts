@@ -2,9 +2,12 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
 import type {RootScreenProps} from '../../navigation/routes';
+import {queryKeys} from '../../services/queries/queryKeys';
+import {useServices} from '../ServicesContext';
 
 /** Sends the system's back action to `onSystemBack`, and returns the function that really leaves. */
-export function useWizardExit(onSystemBack: () => void) {
+export function useWizardExit(projectId: string, onSystemBack: () => void) {
+  const {queryClient} = useServices();
   const navigation = useNavigation<RootScreenProps<'NewWeld'>['navigation']>();
   const [destination, setDestination] = useState<'previous' | 'live' | null>(
     null,
@@ -23,22 +26,16 @@ export function useWizardExit(onSystemBack: () => void) {
     if (destination === null) {
       return;
     }
-    const {routes} = navigation.getState();
-    const opener = routes[routes.length - 2];
-    if (
-      destination === 'live' &&
-      opener?.name === 'Project' &&
-      opener.params &&
-      'projectId' in opener.params
-    ) {
-      navigation.popTo('Project', {
-        projectId: opener.params.projectId,
-        screen: 'Live',
-      });
+    // A user who was removed meanwhile has no Live tab to return to.
+    const hasProject =
+      queryClient.getQueryData(queryKeys.project(projectId)) !== undefined;
+    if (destination === 'live' && hasProject) {
+      // Without the project in the stack, it takes the wizard's position.
+      navigation.popTo('Project', {projectId, screen: 'Live'});
     } else {
       navigation.goBack();
     }
-  }, [destination, navigation]);
+  }, [destination, navigation, projectId, queryClient]);
 
   return setDestination;
 }

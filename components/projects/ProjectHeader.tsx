@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {canManageProject} from '../../models/permissions';
 import {NewWeldButton} from '../new-weld/NewWeldButton';
 import {OfflineNotice} from '../sync/OfflineNotice';
+import {useUnsentCount} from '../sync/useUnsentCount';
 import {CompleteDialog} from '../team/CompleteDialog';
 import {CompletedNotice} from '../team/CompletedNotice';
 import {ReopenDialog} from '../team/ReopenDialog';
@@ -23,12 +25,16 @@ export function ProjectHeader() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const project = useCurrentProject();
+  const unsentCount = useUnsentCount(project.id);
   const [overlay, setOverlay] = useState<'menu' | 'complete' | 'reopen' | null>(
     null,
   );
   const closeOverlay = () => setOverlay(null);
   const params = {projectId: project.id};
 
+  const countTexts: string[] = [
+    t('common.weldCount', {count: project.weldCount}),
+  ];
   const menuItems: MenuItem[] = [
     {
       icon: Info,
@@ -36,6 +42,14 @@ export function ProjectHeader() {
       onPress: () => navigation.navigate('ProjectInfo', params),
     },
   ];
+  if (unsentCount > 0) {
+    countTexts.push(t('sync.toSend', {count: unsentCount}));
+    menuItems.push({
+      icon: CloudUpload,
+      label: t('sync.title'),
+      onPress: () => navigation.navigate('SyncQueue'),
+    });
+  }
   if (canManageProject(project)) {
     menuItems.push(
       {
@@ -61,7 +75,7 @@ export function ProjectHeader() {
     <>
       <Header
         title={project.name}
-        subtitle={t('common.weldCount', {count: project.weldCount})}
+        subtitle={countTexts.join(' · ')}
         titleAlign="start"
         right={
           <>

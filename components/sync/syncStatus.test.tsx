@@ -4,6 +4,7 @@ import {captureWeld, PROJECT_ID} from '../../test/factories';
 import {renderApp} from '../../test/renderApp';
 import {renderScreen} from '../../test/renderScreen';
 import {createTestEnvironment} from '../../test/testEnvironment';
+import {openPairedProject} from '../../test/wizardPage';
 import {SyncBadge} from './SyncBadge';
 
 test('counts an unsent weld with two photos once, for its project only', async () => {
@@ -42,4 +43,16 @@ test('explains the sign-in after the server has ended the session', async () => 
   await renderApp(environment);
 
   expect(await screen.findByText(/Your sign-in has ended/)).toBeOnTheScreen();
+});
+
+test('counts unsent welds in the project header and leads to the queue', async () => {
+  const page = await openPairedProject();
+  act(() => page.setOnline(false));
+  await page.recordWeld();
+  expect(screen.getByText('0 welds · 1 to send')).toBeOnTheScreen();
+
+  await page.press('More actions');
+  await page.press('Sync queue');
+
+  expect(screen.getByText('1 weld to send')).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ import {
   createTestEnvironment,
   type TestEnvironment,
 } from '../../test/testEnvironment';
+import {openPairedProject} from '../../test/wizardPage';
 import {ProjectProvider} from '../projects/ProjectProvider';
 import {LiveScreen} from './LiveScreen';
 import {LiveUpdates} from './LiveUpdates';
@@ -204,5 +205,19 @@ test('lists and counts an unsent weld once, before and after its upload', async 
   );
 
   expect(screen.getAllByText('7002')).toHaveLength(1);
+  expect(await screen.findByLabelText(/Today: 1 OK/)).toBeVisible();
+});
+
+test('counts offline a weld that was sent while its project was closed', async () => {
+  const page = await openPairedProject();
+  act(() => page.setOnline(false));
+  await page.recordWeld();
+  await page.press('Back');
+  await page.runAction(() => page.setOnline(true));
+  await screen.findByText('Synced');
+  await page.runAction(() => page.setOnline(false));
+
+  await page.press(/Bypass Road North/);
+
   expect(await screen.findByLabelText(/Today: 1 OK/)).toBeVisible();
 });

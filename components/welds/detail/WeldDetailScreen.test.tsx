@@ -8,6 +8,7 @@ import {
   renderProject,
 } from '../../../test/renderProject';
 import {createTestEnvironment} from '../../../test/testEnvironment';
+import {openPairedProject} from '../../../test/wizardPage';
 
 const weld = buildWeld({unitWeldNo: 7002});
 const olderWeld = buildWeld({
@@ -65,6 +66,17 @@ test('does not call a weld synced while a photo is missing', async () => {
 
   expect(await screen.findByText('1 of 2 photos received')).toBeVisible();
   expect(screen.queryByText('Synced')).toBeNull();
+});
+
+test('names the reason why the server refused the weld', async () => {
+  const page = await openPairedProject();
+  await page.advanceToReview();
+  page.backend.state.projects[0].status = 'completed';
+  await page.press('Save weld');
+
+  await page.press(/1248/);
+
+  expect(await screen.findByText('Project is completed')).toBeVisible();
 });
 
 test('explains why a weld without a position has no map', async () => {

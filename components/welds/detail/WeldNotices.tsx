@@ -6,9 +6,11 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {useTranslation} from 'react-i18next';
 
 import type {Weld} from '../../../models/api';
-import type {SyncState} from '../../../models/syncQueue';
+import {getItems, type SyncState} from '../../../models/syncQueue';
 import {useFormat} from '../../../translation/useFormat';
 import {useCurrentProject} from '../../projects/ProjectProvider';
+import {getRejectionKind} from '../../sync/failureKinds';
+import {useQueuedWelds} from '../../sync/useQueuedWelds';
 import {Notice} from '../../ui/Notice';
 import {useCoolingEnd} from '../useCoolingEnd';
 
@@ -20,12 +22,21 @@ export function WeldNotices({weld, syncState}: Props) {
   const navigation = useNavigation();
   const {formatTime} = useFormat(useCurrentProject().timeZone);
   const coolingEndMs = useCoolingEnd(weld);
+  const rejectionCode = useQueuedWelds(weld.projectId)
+    .filter(({id}) => id === weld.id)
+    .flatMap(getItems)
+    .map(({upload}) => upload)
+    .find(upload => upload.state === 'rejected')?.code;
   return (
     <>
       {syncState === 'error' && (
         <Notice
           tone="failed"
           icon={CloudAlert}
+          title={
+            rejectionCode &&
+            t(`sync.reasons.${getRejectionKind(rejectionCode)}`)
+          }
           message={t('weldDetail.notSent')}
           action={{
             label: t('weldDetail.openQueue'),
