@@ -66,7 +66,8 @@ def count_by_day(
 ) -> list[DayCount]:
     day = cast(func.timezone(time_zone, Weld.started_at), Date).label("date")
     rows = session.execute(select(day, OK_COUNT, FAILED_COUNT).where(*conditions).group_by(day))
-    return sorted((DayCount.model_validate(row) for row in rows), key=lambda count: count.date)
+    counts = [DayCount.model_validate(row._asdict()) for row in rows]
+    return sorted(counts, key=lambda count: count.date)
 
 
 def get_summary(session: RestrictedSession, project_id: UUID) -> ProjectSummary:
