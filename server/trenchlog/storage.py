@@ -1,13 +1,18 @@
 """Files under STORAGE_DIRECTORY, addressed by a relative key that the server generates."""
 
 import os
+import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from pathlib import Path
 from typing import BinaryIO
 from uuid import uuid4
 
 from trenchlog.config import get_settings
+
+TEMPORARY_SUFFIX = ".tmp"
+# Longer than the worker's task time limit, which bounds the slowest write.
+MAX_TEMPORARY_FILE_AGE_S = 60 * 60
 
 
 def get_file_path(key: str) -> Path:
@@ -34,7 +39,7 @@ def open_atomic_writer(key: str) -> Iterator[BinaryIO]:
     """Yield a file that appears under `key`, complete and durable, only if the block succeeds."""
     path = get_file_path(key)
     create_directory(path.parent)
-    temporary_path = path.with_name(f"{uuid4()}.tmp")
+    temporary_path = path.with_name(f"{uuid4()}{TEMPORARY_SUFFIX}")
     try:
         with temporary_path.open("wb") as file:
             yield file
@@ -54,3 +59,12 @@ def write_file(key: str, content: bytes) -> None:
 
 def delete_file(key: str) -> None:
     get_file_path(key).unlink(missing_ok=True)
+
+
+def delete_abandoned_files() -> None:
+    """Delete the temporary files that killed processes have left."""
+    for path in get_settings().storage_directory.rglob(f"*{TEMPORARY_SUFFIX}"):
+        # A writer can rename its file after the listing.
+        with suppress(FileNotFoundError):
+            if time.time() - path.stat().st_mtime > MAX_TEMPORARY_FILE_AGE_S:
+                path.unlink()

@@ -6,6 +6,7 @@ from celery import Celery
 from celery.schedules import crontab
 
 import trenchlog.models  # noqa: F401 - foreign keys resolve only once every table is imported
+from trenchlog import storage
 from trenchlog.config import get_settings
 from trenchlog.redis_client import REDIS_TIMEOUT_S
 
@@ -15,6 +16,10 @@ BEAT_SCHEDULE = {
     "erase-users": {"task": "deletion.erase_due_users", "schedule": crontab(minute="*/10")},
     "fail-stale-exports": {"task": "exports.fail_stale_jobs", "schedule": crontab()},
     "purge-exports": {"task": "exports.purge_expired_jobs", "schedule": crontab(minute="*/10")},
+    "purge-files": {
+        "task": "storage.delete_abandoned_files",
+        "schedule": crontab(hour=3, minute=0),
+    },
 }
 
 TASK_TIME_LIMIT_S = 20 * 60
@@ -54,3 +59,4 @@ celery_app.conf.update(
     # In KiB. Python keeps the memory of a large PDF, so such a process is replaced afterwards.
     worker_max_memory_per_child=300 * 1024,
 )
+celery_app.task(name="storage.delete_abandoned_files")(storage.delete_abandoned_files)

@@ -65,7 +65,9 @@ def list_components(
     rows = session.execute(
         select(totals, page).outerjoin_from(totals, page, true()).order_by(page.c.barcode)
     ).all()
-    components = [schemas.Component.model_validate(row) for row in rows if row.id is not None]
+    components = [
+        schemas.Component.model_validate(row._asdict()) for row in rows if row.id is not None
+    ]
     items, next_cursor = split_page(components, query.limit, lambda item: item.barcode)
     counts = schemas.ComponentCounts.model_validate(rows[0])
     return schemas.ComponentPage(items=items, next_cursor=next_cursor, counts=counts)
