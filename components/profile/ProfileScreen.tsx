@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {version} from '../../package.json';
+import {version} from '../../app.json';
 import {createStyles} from '../../stylesheets/theme';
 import {PAGE_MARGIN, type ColorName} from '../../stylesheets/tokens';
 import {useCurrentUser, useServices} from '../ServicesContext';

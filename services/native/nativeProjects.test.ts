@@ -1,6 +1,8 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
+import {version} from '../../app.json';
+
 const readProjectFile = relativePath =>
   readFileSync(path.join(__dirname, '../..', relativePath), 'utf8');
 
@@ -36,4 +38,14 @@ test('both platforms open trenchlog:// links', () => {
   expect(infoPlist).toMatch(
     /CFBundleURLSchemes<\/key>\s*<array>\s*<string>trenchlog</,
   );
+});
+
+test.each([
+  ['android/app/build.gradle', `versionName "${version}"`],
+  [
+    'ios/Trenchlog.xcodeproj/project.pbxproj',
+    `MARKETING_VERSION = ${version};`,
+  ],
+])('%s has the version that Profile shows', (relativePath, expected) => {
+  expect(readProjectFile(relativePath)).toContain(expected);
 });
