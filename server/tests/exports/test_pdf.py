@@ -4,6 +4,7 @@ from tests import factories
 from tests.exports.support import ExportClient, extract_text
 from trenchlog.exports.texts import CATALOGUE
 from trenchlog.exports.writers.pdf import typography, weld_sections, weld_table
+from trenchlog.exports.writers.pdf.formatting import format_count
 from trenchlog.exports.writers.pdf.typography import measure_text, wrap_text
 
 
@@ -120,3 +121,10 @@ def test_no_word_of_a_table_header_is_wider_than_its_column(language):
     ]
 
     assert overflowing_words == []
+
+
+@pytest.mark.parametrize("language", CATALOGUE.messages)
+def test_font_has_the_glyphs_of_all_messages_and_grouped_numbers(language):
+    text = "".join([*CATALOGUE.messages[language].values(), format_count(10_000, language)])
+
+    assert "[U+" not in "".join(wrap_text(text, typography.REGULAR, 9, 200))

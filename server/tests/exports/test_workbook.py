@@ -65,3 +65,21 @@ def test_workbook_uses_the_requesters_language(exports, project, welder):
     sheet = exports.read_workbook(language="de")["Schweißungen"]
 
     assert get_cells(sheet)["Bauteil"].value == "Muffe"
+
+
+def test_dates_have_the_format_of_the_requesters_language(exports, project, welder):
+    factories.create_weld(project, welder)
+
+    sheet = exports.read_workbook(language="fr")["Soudures"]
+
+    assert sheet["B2"].number_format == "dd/mm/yyyy hh:mm:ss"
+
+
+def test_each_row_has_its_own_time(exports, project, welder):
+    for minute in (10, 20):
+        started_at = datetime(2027, 1, 11, 13, minute, tzinfo=UTC)
+        factories.create_weld(project, welder, started_at=started_at)
+
+    sheet = exports.read_workbook()["Welds"]
+
+    assert [sheet["B2"].value.minute, sheet["B3"].value.minute] == [10, 20]

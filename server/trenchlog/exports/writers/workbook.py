@@ -1,7 +1,7 @@
 """The XLS format: an .xlsx workbook with sheets for welds, their details and components."""
 
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from contextlib import closing
 from datetime import datetime
 from functools import partial
@@ -25,6 +25,7 @@ from trenchlog.exports.columns import (
 )
 from trenchlog.exports.report import ComponentRow, Report, WeldRow
 from trenchlog.exports.texts import CATALOGUE
+from trenchlog.translation import Language
 
 # Characters that XML 1.0 forbids, and an underscore that would start an escape sequence.
 UNSAFE_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]|_(?=x[0-9A-Fa-f]{4}_)")
@@ -90,7 +91,7 @@ class _Sheet:
                 report.time_zone,
                 format_text=self._format_text,
                 format_number=lambda number: number,
-                format_time=_remove_time_zone,
+                format_time=self._create_time_formatter(report.language),
             )
             for column in columns
         ]
@@ -137,7 +138,14 @@ class _Sheet:
         cell.data_type = "s"
         return cell
 
+    def _create_time_formatter(self, language: Language) -> Callable[[datetime], Cell]:
+        # Styling a cell is slow, and `append` writes a row at once, so all rows share one cell.
+        cell = WriteOnlyCell(self._sheet)
+        cell.number_format = CATALOGUE.get_text(language, "cell_time_format")
 
-def _remove_time_zone(time: datetime) -> datetime:
-    """A cell cannot store an offset; the column header names the time zone."""
-    return time.replace(tzinfo=None, microsecond=0)
+        def format_time(time: datetime) -> Cell:
+            # A cell cannot store an offset; the column header names the time zone.
+            cell.value = time.replace(tzinfo=None, microsecond=0)
+            return cell
+
+        return format_time
