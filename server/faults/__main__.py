@@ -5,6 +5,7 @@ import asyncio
 import sys
 from collections import Counter
 from contextlib import AsyncExitStack
+from itertools import cycle
 from random import Random
 
 from faults.traffic import Ledger, request_exports, upload_welds
@@ -34,7 +35,7 @@ def parse_arguments() -> argparse.Namespace:
         help="how often each service is killed",
     )
     parser.add_argument("--seed", type=int, default=1, help="for the order and timing of kills")
-    parser.add_argument("--first-port", type=int, default=DEFAULT_FIRST_PORT, help="uses 3 ports")
+    parser.add_argument("--first-port", type=int, default=DEFAULT_FIRST_PORT, help="uses 4 ports")
     return parser.parse_args()
 
 
@@ -62,15 +63,15 @@ def format_counts(counts: Counter[str]) -> str:
 async def run_faults(stack: Stack, round_count: int, seed: int) -> bool:
     """Print the counts, and return whether the run found no defect."""
     site = create_site()
-    api = stack.start_api(API_PROCESS_COUNT)
-    services = [api, stack.start_worker(), stack.redis, stack.postgresql]
+    api_processes = [stack.start_api() for _ in range(API_PROCESS_COUNT)]
+    services = [*api_processes, stack.start_worker(), stack.redis, stack.postgresql]
     ledger = Ledger()
     faults_ended = asyncio.Event()
 
     async with AsyncExitStack() as clients:
         manager, *welders = [
-            await clients.enter_async_context(open_client(stack.api_urls[0], account))
-            for account in [site.manager, *site.welders]
+            await clients.enter_async_context(open_client(api_url, account))
+            for api_url, account in zip(cycle(stack.api_urls), [site.manager, *site.welders])
         ]
         async with asyncio.TaskGroup() as tasks:
             for welder in welders:

@@ -51,7 +51,7 @@ def is_accepting_connections(database_url: str) -> bool:
 
 
 class Stack:
-    """Uses `first_port` for PostgreSQL, the next for Redis, and one more for each API instance."""
+    """Uses `first_port` for PostgreSQL, the next for Redis, and one more for each API process."""
 
     def __init__(self, directory: Path, first_port: int, cleanup: ExitStack) -> None:
         self.directory = directory
@@ -65,16 +65,14 @@ class Stack:
         self.redis = self._start_redis()
         upgrade_database(self.database_url)
 
-    def start_api(self, process_count: int) -> Service:
+    def start_api(self) -> Service:
         port = self._first_port + 2 + len(self.api_urls)
         require_free_port(port)
         self.api_urls.append(f"http://{HOST}:{port}")
-        arguments = ["serve", "--port", str(port), "--workers", str(process_count)]
         return self._start_service(
             f"api-{port}",
-            [sys.executable, "-m", "trenchlog", *arguments],
-            ready_message="Application startup complete",
-            message_count=process_count,
+            [sys.executable, "-m", "trenchlog", "serve", "--port", str(port)],
+            ready_message="Uvicorn running",
         )
 
     def start_worker(self) -> Service:
@@ -141,15 +139,13 @@ class Stack:
             ready_message="Ready to accept connections",
         )
 
-    def _start_service(
-        self, name: str, command: list[str | Path], ready_message: str, message_count: int = 1
-    ) -> Service:
+    def _start_service(self, name: str, command: list[str | Path], ready_message: str) -> Service:
         service: Service = Service(
             name,
             command,
             directory=self.directory,
             environment=os.environ,
-            is_ready=lambda: service.log_path.read_text().count(ready_message) >= message_count,
+            is_ready=lambda: ready_message in service.log_path.read_text(),
         )
         self._cleanup.callback(service.kill)
         service.start()

@@ -11,8 +11,6 @@ from trenchlog.migrate import upgrade_database
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
 GRACEFUL_SHUTDOWN_TIMEOUT_S = 10
-# On a busy machine a process needs more than uvicorn's 5 s to start, and would be killed.
-HEALTH_CHECK_TIMEOUT_S = 60
 
 LOG_CONFIG = {
     "version": 1,
@@ -28,22 +26,22 @@ def build_parser() -> argparse.ArgumentParser:
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("migrate", help="upgrade the database at DATABASE_URL")
     commands.add_parser("openapi", help="print the OpenAPI document")
-    serve = commands.add_parser("serve", help="run the API")
+    serve = commands.add_parser("serve", help="run one API process")
     serve.add_argument("--host", default="127.0.0.1", help="default: %(default)s")
     serve.add_argument("--port", type=int, default=8000, help="default: %(default)s")
-    serve.add_argument("--workers", type=int, default=1, help="process count; default: %(default)s")
     return parser
 
 
-def serve_api(host: str, port: int, worker_count: int) -> None:
-    # Invalid settings end the command here, instead of in each worker process.
+def serve_api(host: str, port: int) -> None:
+    # Invalid settings end the command here, before uvicorn logs them as a traceback.
     get_settings()
     uvicorn.run(
         "trenchlog.app:create_app",
         factory=True,
         host=host,
         port=port,
-        workers=worker_count,
+        # Processes that share a port divide keep-alive connections unevenly; a proxy does not.
+        workers=1,
         log_config=LOG_CONFIG,
         access_log=False,
         server_header=False,
@@ -51,7 +49,6 @@ def serve_api(host: str, port: int, worker_count: int) -> None:
         # Events are small, and compression would be repeated for every listener.
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_TIMEOUT_S,
-        timeout_worker_healthcheck=HEALTH_CHECK_TIMEOUT_S,
     )
 
 
@@ -72,6 +69,6 @@ def main() -> None:
             case "openapi":
                 print(json.dumps(create_app().openapi(), indent=2))
             case "serve":
-                serve_api(arguments.host, arguments.port, arguments.workers)
+                serve_api(arguments.host, arguments.port)
     except ValidationError as error:
         sys.exit(format_settings_error(error))
