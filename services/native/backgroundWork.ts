@@ -17,7 +17,7 @@ function waitUntilIdle() {
 
 // Android stops JavaScript timers in the background unless a headless task is
 // running, and `fetch` settles through a timer. MainActivity starts this task.
-// On iOS, AppDelegate requests the background time.
+// On iOS, SceneDelegate requests the background time.
 AppRegistry.registerHeadlessTask('BackgroundWork', () => waitUntilIdle);
 
 export const backgroundWork: BackgroundWork = {

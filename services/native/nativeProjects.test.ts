@@ -49,3 +49,16 @@ test.each([
 ])('%s has the version that Profile shows', (relativePath, expected) => {
   expect(readProjectFile(relativePath)).toContain(expected);
 });
+
+test('the scene delegate that Info.plist names is compiled into the app', () => {
+  const [, className] = infoPlist.match(
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</,
+  );
+
+  expect(readProjectFile(`ios/Trenchlog/${className}.swift`)).toContain(
+    `class ${className}: UIResponder, UIWindowSceneDelegate`,
+  );
+  expect(readProjectFile('ios/Trenchlog.xcodeproj/project.pbxproj')).toContain(
+    `/* ${className}.swift in Sources */,`,
+  );
+});
