@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type ListRenderItem} from '@shopify/flash-list';
 import Tag from 'lucide-react-native/icons/tag';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +8,7 @@ import type {Component} from '../../models/api';
 import {sumCounts} from '../../models/weld';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {Icon} from '../ui/Icon';
+import {LIST_RENDERING} from '../ui/listRendering';
 import {ListRow} from '../ui/ListRow';
 import {ListTotals} from '../ui/ListTotals';
 import {PullToRefresh} from '../ui/PullToRefresh';
@@ -37,6 +38,10 @@ export function ComponentList({
       navigation.navigate('ComponentDetail', {projectId, componentId}),
     [navigation, projectId],
   );
+  const renderItem = useCallback<ListRenderItem<Component>>(
+    ({item}) => <ComponentRow component={item} onPress={openComponent} />,
+    [openComponent],
+  );
   const weldCount = components.reduce(
     (sum, component) => sum + sumCounts(component),
     0,
@@ -63,11 +68,10 @@ export function ComponentList({
   );
   return (
     <FlashList
+      {...LIST_RENDERING}
       data={components}
       keyExtractor={component => component.id}
-      renderItem={({item}) => (
-        <ComponentRow component={item} onPress={openComponent} />
-      )}
+      renderItem={renderItem}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

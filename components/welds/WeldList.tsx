@@ -13,6 +13,7 @@ import {queryKeys} from '../../services/queries/queryKeys';
 import {useFormat} from '../../translation/useFormat';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {useServices} from '../ServicesContext';
+import {LIST_RENDERING} from '../ui/listRendering';
 import {PullToRefresh} from '../ui/PullToRefresh';
 import {QueryState} from '../ui/QueryState';
 import {SectionLabel} from '../ui/SectionLabel';
@@ -81,6 +82,7 @@ export function WeldList({filter, header, emptyState}: Props) {
   }
   return (
     <FlashList
+      {...LIST_RENDERING}
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}

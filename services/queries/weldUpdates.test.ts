@@ -48,6 +48,13 @@ test('keeps the objects of the other welds when one is added', async () => {
   expect(getWelds()[1]).toBe(cachedWeld);
 });
 
+test('keeps the data object of a list when a refetch brings no change', async () => {
+  const {feed} = await observeFeed();
+  const {data} = await feed.refetch();
+
+  expect((await feed.refetch()).data).toBe(data);
+});
+
 test('keeps a weld that arrives while an older response is in flight', async () => {
   const {queryClient, feed, getWelds} = await observeFeed();
   const refetch = feed.refetch();

@@ -34,7 +34,11 @@ function shareWeldsById(oldData: WeldPages | undefined, newData: WeldPages) {
       replaceEqualDeep(oldWelds.get(weld.id), weld),
     ),
   }));
-  return {...newData, pages};
+  const sharedData = {...newData, pages};
+  // A refetch that brings no change then renders nothing.
+  return oldData && replaceEqualDeep(oldData, sharedData) === oldData
+    ? oldData
+    : sharedData;
 }
 
 export function getWeldListQuery(
