@@ -24,7 +24,10 @@ export function NewWeldScreen({route}: RootScreenProps<'NewWeld'>) {
   const {status, draft} = useStore(useUserServices().draft.store);
   // The last draft stays on screen while the wizard closes after Save or Discard.
   const [shownDraft, setShownDraft] = useState<Draft | null>(null);
-  if (draft?.project.id === projectId && draft !== shownDraft) {
+  // The saving mark changes nothing on screen, and a render would delay the save.
+  const hasNewContent =
+    draft !== shownDraft && !(shownDraft && draft?.isSaving);
+  if (draft?.project.id === projectId && hasNewContent) {
     setShownDraft(draft);
   }
 

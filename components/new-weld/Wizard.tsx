@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Trash from 'lucide-react-native/icons/trash';
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -26,7 +26,7 @@ import {useWizardExit} from './useWizardExit';
 import {WeldStep} from './WeldStep';
 import {WizardHeader} from './WizardHeader';
 
-export function Wizard({draft}: {draft: Draft}) {
+export const Wizard = memo(function Steps({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const {screenLock} = useServices().device;
   const draftService = useUserServices().draft;
@@ -120,6 +120,6 @@ export function Wizard({draft}: {draft: Draft}) {
       {discard.dialog}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({wizard: {flex: 1}});

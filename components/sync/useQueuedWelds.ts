@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
-import {useShallow} from 'zustand/react/shallow';
 
 import type {User, Weld} from '../../models/api';
 import {
@@ -31,14 +30,13 @@ export function useQueuedWelds(projectId?: string): QueuedWeld[] {
   const user = useCurrentUser();
   const entries = useStore(
     useUserServices().sync.store,
-    useShallow(state =>
-      state.entries.filter(
-        ({input}) => !projectId || input.projectId === projectId,
-      ),
-    ),
+    state => state.entries,
   );
   return useMemo(
-    () => entries.map(entry => getView(entry, user)),
-    [entries, user],
+    () =>
+      entries
+        .filter(({input}) => !projectId || input.projectId === projectId)
+        .map(entry => getView(entry, user)),
+    [entries, projectId, user],
   );
 }

@@ -106,6 +106,8 @@ export function getPinsQuery(api: Api, projectId: string) {
     // About 1 MB for 10,000 welds. Live events patch it and each new connection
     // invalidates it, so opening the map or the wizard must not reload it.
     staleTime: Infinity,
+    // Comparing every element would cost more than the patch that changes one.
+    structuralSharing: false,
   });
 }
 
