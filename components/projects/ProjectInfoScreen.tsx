@@ -56,7 +56,7 @@ function ProjectInfo() {
             <Badge
               tone={project.status === 'active' ? 'ok' : 'neutral'}
               icon={project.status === 'active' ? HardHat : Archive}
-              label={t(`projects.${project.status}`)}
+              label={t(`projects.statuses.${project.status}`)}
             />
             <Text variant="label" color="accent">
               {t('common.weldCount', {count: project.weldCount})}

@@ -1,6 +1,7 @@
 export const projects = {
   active: 'Aktiv',
   completed: 'Abgeschlossen',
+  statuses: {active: 'Aktiv', completed: 'Abgeschlossen'},
   activeCount_one: '{{count, number}} aktives Projekt',
   activeCount_other: '{{count, number}} aktive Projekte',
   completedCount_one: '{{count, number}} abgeschlossenes Projekt',

@@ -1,6 +1,8 @@
 export const projects = {
   active: 'Active',
   completed: 'Completed',
+  /** Of one project; the tab titles above are plural in some languages. */
+  statuses: {active: 'Active', completed: 'Completed'},
   activeCount_one: '{{count, number}} active project',
   activeCount_other: '{{count, number}} active projects',
   completedCount_one: '{{count, number}} completed project',

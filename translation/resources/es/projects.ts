@@ -1,6 +1,10 @@
 export const projects = {
   active: 'Activos',
   completed: 'Finalizados',
+  statuses: {
+    active: 'Activo',
+    completed: 'Finalizado',
+  },
   activeCount_one: '{{count, number}} proyecto activo',
   activeCount_many: '{{count, number}} de proyectos activos',
   activeCount_other: '{{count, number}} proyectos activos',

@@ -23,7 +23,7 @@ export const protocols = {
   datePresets: {
     all: 'Todo',
     today: 'Hoy',
-    week: 'Semana',
+    week: 'Esta semana',
     custom: 'Elegir',
   },
   from: 'Desde',

@@ -70,7 +70,7 @@ export const wizard = {
   barcode: {
     title: 'Escanee el accesorio',
     hint: 'Encuadre la etiqueta con el código de barras de 24 dígitos.',
-    manufacturer: 'Fabricante {{code}}',
+    manufacturer: 'Fabr. {{code}}',
     valid: 'Código leído, dígito de control correcto',
     raw: 'No es un código de accesorio de 24 dígitos. Se guarda tal cual.',
     locked:
@@ -109,7 +109,7 @@ export const wizard = {
       '{{count, number}} de soldaduras OK tienen este código, la más cercana a menos de {{distance}} m. Probablemente es la misma unión.',
     probableMessage_other:
       '{{count, number}} soldaduras OK tienen este código, la más cercana a menos de {{distance}} m. Probablemente es la misma unión.',
-    confirm: 'Confirmar unión nueva',
+    confirm: 'Es una unión nueva',
     confirmProbable: 'Soldar igualmente',
   },
   weld: {
@@ -118,7 +118,7 @@ export const wizard = {
     preparing: 'Un momento',
     preparingHint: 'No inicie aún la soldadura.',
     welding: 'Soldando',
-    remaining: 'de {{total}}',
+    remaining: 'restante de {{total}}',
     reading: 'Leyendo el registro',
     readingHint: 'Quédese cerca de la máquina.',
     disconnected: 'Máquina sin conectar',
@@ -148,7 +148,7 @@ export const wizard = {
     next: 'Siguiente: posición',
   },
   records: {
-    open: 'Usar un registro de la máquina',
+    open: 'Elegir un registro',
     title: 'Registros de la máquina',
     hint: 'Elija la soldadura de esta unión. Las ya guardadas no aparecen.',
     name: 'Soldadura {{weldNo}}',
@@ -219,7 +219,7 @@ export const wizard = {
   review: {
     unit: 'Máquina',
     started: 'Inicio',
-    errorCode: 'Código de error {{code}}',
+    errorCode: 'Error {{code}}',
     change: 'Cambiar',
     changePosition: 'Cambiar la posición',
     save: 'Guardar soldadura',

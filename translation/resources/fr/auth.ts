@@ -12,7 +12,7 @@ export const auth = {
   codeResent: 'Un nouveau code vous a été envoyé.',
   signIn: 'Se connecter',
   changeEmail: 'Changer d’e-mail',
-  resendCode: 'Renvoyer un code',
+  resendCode: 'Nouveau code',
   welcomeTitle: 'Bienvenue',
   welcomeMessage:
     'Vous utilisez le compte {{email}}. Présentez-vous à votre équipe.',

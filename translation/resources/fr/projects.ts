@@ -1,6 +1,10 @@
 export const projects = {
   active: 'En cours',
   completed: 'Terminés',
+  statuses: {
+    active: 'En cours',
+    completed: 'Terminé',
+  },
   activeCount_one: '{{count, number}} projet en cours',
   activeCount_many: '{{count, number}} de projets en cours',
   activeCount_other: '{{count, number}} projets en cours',

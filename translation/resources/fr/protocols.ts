@@ -22,8 +22,8 @@ export const protocols = {
   dates: 'Période',
   datePresets: {
     all: 'Tout',
-    today: 'Ce jour',
-    week: 'Semaine',
+    today: 'Aujourd’hui',
+    week: 'Cette semaine',
     custom: 'Choisir',
   },
   from: 'Du',

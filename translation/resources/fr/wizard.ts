@@ -111,7 +111,7 @@ export const wizard = {
       '{{count, number}} de soudures OK ont ce code-barres, la plus proche à moins de {{distance}} m. C’est sans doute le même assemblage.',
     probableMessage_other:
       '{{count, number}} soudures OK ont ce code-barres, la plus proche à moins de {{distance}} m. C’est sans doute le même assemblage.',
-    confirm: 'C’est un nouvel assemblage',
+    confirm: 'Nouvel assemblage',
     confirmProbable: 'Souder quand même',
   },
   weld: {
@@ -120,7 +120,7 @@ export const wizard = {
     preparing: 'Un instant',
     preparingHint: 'Ne lancez pas encore le soudage.',
     welding: 'Soudage',
-    remaining: 'sur {{total}}',
+    remaining: 'restant sur {{total}}',
     reading: 'Lecture du relevé',
     readingHint: 'Restez près du poste.',
     disconnected: 'Aucun poste connecté',
@@ -150,7 +150,7 @@ export const wizard = {
     next: 'Suivant : position',
   },
   records: {
-    open: 'Utiliser un relevé du poste',
+    open: 'Choisir un relevé',
     title: 'Relevés du poste',
     hint: 'Choisissez la soudure de cet assemblage. Celles déjà consignées sont masquées.',
     name: 'Soudure {{weldNo}}',
@@ -220,7 +220,7 @@ export const wizard = {
   review: {
     unit: 'Poste',
     started: 'Début',
-    errorCode: 'Code d’erreur {{code}}',
+    errorCode: 'Erreur {{code}}',
     change: 'Modifier',
     changePosition: 'Modifier la position',
     save: 'Enregistrer la soudure',

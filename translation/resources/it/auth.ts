@@ -12,7 +12,7 @@ export const auth = {
   codeResent: 'Un nuovo codice è in arrivo.',
   signIn: 'Accedi',
   changeEmail: 'Cambia email',
-  resendCode: 'Invia un nuovo codice',
+  resendCode: 'Nuovo codice',
   welcomeTitle: 'Ti diamo il benvenuto',
   welcomeMessage:
     'Hai eseguito l’accesso come {{email}}. Presentati alla tua squadra.',

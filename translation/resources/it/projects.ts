@@ -1,6 +1,10 @@
 export const projects = {
   active: 'Attivi',
   completed: 'Conclusi',
+  statuses: {
+    active: 'Attivo',
+    completed: 'Concluso',
+  },
   activeCount_one: '{{count, number}} progetto attivo',
   activeCount_many: '{{count, number}} di progetti attivi',
   activeCount_other: '{{count, number}} progetti attivi',

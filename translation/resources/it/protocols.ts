@@ -23,7 +23,7 @@ export const protocols = {
   datePresets: {
     all: 'Tutto',
     today: 'Oggi',
-    week: 'Settimana',
+    week: 'Questa settimana',
     custom: 'Scegli',
   },
   from: 'Dal',

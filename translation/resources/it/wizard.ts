@@ -71,7 +71,7 @@ export const wizard = {
   barcode: {
     title: 'Scansiona il raccordo',
     hint: 'Inquadra il codice a barre con le 24 cifre.',
-    manufacturer: 'Produttore {{code}}',
+    manufacturer: 'Prod. {{code}}',
     valid: 'Codice letto, cifra di controllo corretta',
     raw: 'Non è un codice raccordo a 24 cifre. Viene salvato così com’è.',
     locked:
@@ -110,7 +110,7 @@ export const wizard = {
       '{{count, number}} di saldature OK hanno questo codice, la più vicina a meno di {{distance}} m. Probabilmente è lo stesso giunto.',
     probableMessage_other:
       '{{count, number}} saldature OK hanno questo codice, la più vicina a meno di {{distance}} m. Probabilmente è lo stesso giunto.',
-    confirm: 'Conferma nuovo giunto',
+    confirm: 'È un giunto nuovo',
     confirmProbable: 'Salda comunque',
   },
   weld: {
@@ -119,7 +119,7 @@ export const wizard = {
     preparing: 'Un momento',
     preparingHint: 'Non avviare ancora la saldatura.',
     welding: 'Saldatura',
-    remaining: 'su {{total}}',
+    remaining: 'rimanente su {{total}}',
     reading: 'Lettura dei dati',
     readingHint: 'Resta vicino alla saldatrice.',
     disconnected: 'Saldatrice non collegata',
@@ -149,7 +149,7 @@ export const wizard = {
     next: 'Avanti: posizione',
   },
   records: {
-    open: 'Scegli dalla saldatrice',
+    open: 'Scegli registrazione',
     title: 'Registrazioni',
     hint: 'Scegli la saldatura di questo giunto. Quelle già salvate non compaiono.',
     name: 'Saldatura {{weldNo}}',
@@ -219,7 +219,7 @@ export const wizard = {
   review: {
     unit: 'Saldatrice',
     started: 'Inizio',
-    errorCode: 'Codice di errore {{code}}',
+    errorCode: 'Codice {{code}}',
     change: 'Modifica',
     changePosition: 'Modifica la posizione',
     save: 'Salva saldatura',

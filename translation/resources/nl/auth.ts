@@ -12,7 +12,7 @@ export const auth = {
   codeResent: 'Er is een nieuwe code onderweg.',
   signIn: 'Inloggen',
   changeEmail: 'E-mail wijzigen',
-  resendCode: 'Nieuwe code sturen',
+  resendCode: 'Nieuwe code',
   welcomeTitle: 'Welkom',
   welcomeMessage: 'U bent ingelogd als {{email}}. Stel u voor aan uw team.',
   name: 'Uw naam',

@@ -1,6 +1,10 @@
 export const projects = {
   active: 'Actief',
   completed: 'Afgerond',
+  statuses: {
+    active: 'Actief',
+    completed: 'Afgerond',
+  },
   activeCount_one: '{{count, number}} actief project',
   activeCount_other: '{{count, number}} actieve projecten',
   completedCount_one: '{{count, number}} afgerond project',

@@ -19,7 +19,7 @@ export const weldDetail = {
   manufacturer: 'Fabrikant',
   unknown: 'Onbekend',
   preparation: 'Voorbereiding',
-  checklistDone: 'Alle 3 stappen gedaan',
+  checklistDone: '3 stappen gedaan',
   barcode: 'Barcode',
   traceabilityCode: 'Traceercode',
   barcodeVoltage: 'Spanning op etiket',

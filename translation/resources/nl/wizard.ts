@@ -145,7 +145,7 @@ export const wizard = {
     next: 'Verder: positie',
   },
   records: {
-    open: 'Registratie uit apparaat kiezen',
+    open: 'Registratie kiezen',
     title: 'Registraties',
     hint: 'Kies de las van deze verbinding. Al vastgelegde lassen staan er niet bij.',
     name: 'Las {{weldNo}}',
