@@ -1,18 +1,21 @@
 import errno
 import os
+import struct
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from PIL import Image
+from PIL import Image, ImageOps
+from PIL.ExifTags import Base
+from PIL.TiffTags import ASCII, SHORT
 
 from tests import factories
 from tests.factories import build_jpeg
 from tests.support import get_error, post_photo
 from trenchlog import signing, storage
-from trenchlog.photos import images
+from trenchlog.photos import images, service
 
 
 @pytest.fixture
@@ -28,10 +31,26 @@ def list_stored_files(project):
     return list(storage.get_file_path(f"photos/{project.id}").glob("*"))
 
 
+def read_quadrants(image):
+    return list(image.resize((2, 2), Image.Resampling.BOX).tobytes())
+
+
 def build_png():
     output = BytesIO()
     Image.new("RGB", (8, 8)).save(output, "PNG")
     return output.getvalue()
+
+
+def build_jpeg_with_exif(exif):
+    output = BytesIO()
+    Image.new("RGB", (64, 48)).save(output, "JPEG", exif=b"Exif\0\0" + exif, dpi=(72, 72))
+    return output.getvalue()
+
+
+def build_exif(*entries):
+    """Each entry is a tag, a TIFF type, a value count and four bytes of value."""
+    directory = b"".join(struct.pack(">HHI4s", *entry) for entry in entries)
+    return b"MM\0*" + struct.pack(">IH", 8, len(entries)) + directory + bytes(4)
 
 
 def test_signed_link_serves_the_original_bytes(client, weld, welder, viewer):
@@ -60,6 +79,40 @@ def test_exif_orientation_6_gives_upright_size_and_thumbnail(client, weld, welde
     assert thumbnail.size == (360, 480)
     # The stored left half is red; a clockwise quarter turn moves it to the top.
     assert thumbnail.getpixel((350, 10)) == pytest.approx((255, 0, 0), abs=10)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_rendering_applies_every_orientation(tmp_path, orientation):
+    original = Image.new("RGB", (64, 48), "blue")
+    original.paste("red", (0, 0, 32, 24))
+    original.getexif()[Base.Orientation] = orientation
+    original.save(tmp_path / "photo.jpg", exif=original.getexif())
+
+    rendered = Image.open(BytesIO(images.render_upright_jpeg(tmp_path / "photo.jpg", 64)))
+
+    assert read_quadrants(rendered) == pytest.approx(
+        read_quadrants(ImageOps.exif_transpose(original)), abs=30
+    )
+
+
+@pytest.mark.parametrize(
+    ("exif", "expected_size"),
+    [
+        (b"no TIFF header", (64, 48)),
+        (build_exif((Base.Orientation, ASCII, 3, b"up")), (64, 48)),
+        (
+            build_exif((Base.Orientation, SHORT, 1, b"\0\6"), (Base.XResolution, ASCII, 3, b"72")),
+            (48, 64),
+        ),
+    ],
+    ids=["header", "orientation", "other tag"],
+)
+def test_photo_with_malformed_exif_gets_a_thumbnail(client, weld, welder, exif, expected_size):
+    photo = post_photo(client, welder, weld.id, build_jpeg_with_exif(exif)).json()
+
+    thumbnail = Image.open(BytesIO(client.get(photo["thumbnailUrl"]).content))
+
+    assert thumbnail.size == (photo["width"], photo["height"]) == expected_size
 
 
 def test_repeat_of_the_fifth_photo_after_a_lost_response_keeps_five(client, project, welder):
@@ -103,6 +156,26 @@ def test_completed_project_accepts_only_repeats(client, project, weld, welder):
 
     assert post_photo(client, welder, weld.id, photo_id=photo_id).status_code == 200
     assert get_error(post_photo(client, welder, weld.id)) == (409, "project_completed")
+
+
+@pytest.mark.parametrize(
+    ("end_access", "expected"),
+    [
+        (lambda project, _: factories.complete_project(project), (409, "project_completed")),
+        (factories.remove_member, (403, "not_a_member")),
+    ],
+    ids=["completion", "removal"],
+)
+def test_access_that_ends_during_the_upload_is_named(
+    client, project, weld, welder, monkeypatch, end_access, expected
+):
+    def end_access_and_verify(content):
+        end_access(project, welder)
+        return images.verify_jpeg(content)
+
+    monkeypatch.setattr(service, "verify_jpeg", end_access_and_verify)
+
+    assert get_error(post_photo(client, welder, weld.id)) == expected
 
 
 def test_other_bytes_under_a_stored_id_do_not_replace_the_file(client, weld, welder):

@@ -9,6 +9,7 @@ from typing import BinaryIO
 from uuid import uuid4
 
 from trenchlog.config import get_settings
+from trenchlog.errors import ApiError, ErrorCode
 
 TEMPORARY_SUFFIX = ".tmp"
 # Longer than the worker's task time limit, which bounds the slowest write.
@@ -17,6 +18,14 @@ MAX_TEMPORARY_FILE_AGE_S = 60 * 60
 
 def get_file_path(key: str) -> Path:
     return get_settings().storage_directory / key
+
+
+def require_file(key: str) -> Path:
+    """Return the path of a file to download. A restored database can list files that are gone."""
+    path = get_file_path(key)
+    if not path.is_file():
+        raise ApiError(ErrorCode.NOT_FOUND)
+    return path
 
 
 def sync_directory(directory: Path) -> None:

@@ -7,7 +7,7 @@ from tests import factories
 from tests.exports.support import ExportClient
 from tests.support import get_error
 from trenchlog.database import open_user_session
-from trenchlog.exports import service
+from trenchlog.exports import service, tasks
 from trenchlog.exports.models import ExportFormat, ExportJob
 from trenchlog.rate_limits import RateLimit
 
@@ -144,3 +144,10 @@ def test_link_stops_working_when_its_requester_is_removed(client, project, viewe
     factories.remove_member(project, viewer)
 
     assert get_error(client.get(url)) == (403, "invalid_link")
+
+
+def test_link_to_a_file_that_a_restore_left_out_is_not_found(client, exports):
+    job = exports.complete_job()
+    tasks.delete_job_files(job["id"])
+
+    assert get_error(client.get(job["url"])) == (404, "not_found")

@@ -9,7 +9,7 @@ from trenchlog.dependencies import PrivilegedSession, ProjectId, UserSession
 from trenchlog.exports import service
 from trenchlog.exports.schemas import ExportCount, ExportFilter, ExportInput, ExportJob
 from trenchlog.signing import read_signed_value
-from trenchlog.storage import get_file_path
+from trenchlog.storage import require_file
 from trenchlog.translation import RequestLanguage
 
 MEDIA_TYPES = {
@@ -58,7 +58,7 @@ def download_export(session: PrivilegedSession, token: str) -> FileResponse:
     job_id = UUID(read_signed_value(service.DOWNLOAD_PATH, token))
     file_key, file_name = service.get_download(session, job_id)
     return FileResponse(
-        get_file_path(file_key),
+        require_file(file_key),
         filename=file_name,
         media_type=MEDIA_TYPES[PurePath(file_name).suffix],
         headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},

@@ -10,6 +10,7 @@ from trenchlog.photos import service
 from trenchlog.photos.queries import ORIGINAL_PATH, THUMBNAIL_PATH
 from trenchlog.photos.schemas import Photo, PhotoUpload
 from trenchlog.signing import LINK_LIFETIME, read_signed_value
+from trenchlog.storage import require_file
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 JPEG_RESPONSE: dict[int | str, dict[str, Any]] = {200: {"content": {"image/jpeg": {}}}}
@@ -42,7 +43,7 @@ async def save_photo(
 
 @router.get(ORIGINAL_PATH, response_class=FileResponse, responses=JPEG_RESPONSE)
 def download_photo(token: str) -> FileResponse:
-    return build_image_response(service.get_original_path(read_signed_value(ORIGINAL_PATH, token)))
+    return build_image_response(require_file(read_signed_value(ORIGINAL_PATH, token)))
 
 
 @router.get(THUMBNAIL_PATH, response_class=FileResponse, responses=JPEG_RESPONSE)
