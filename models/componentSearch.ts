@@ -7,8 +7,15 @@ const splitWords = (text: string) =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    // Names give the diameter as "d110"; people also type "Ø110" and "110 mm".
+    .replace(/[ø⌀]\s*(?=\d)/g, 'd')
+    .replace(/(\d)\s*mm\b/g, '$1')
     .split(/\s+/)
     .filter(Boolean);
+
+/** `part` may also be the plural of `word`: "couplers", "Muffen". */
+const matchesWord = (word: string, part: string) =>
+  word.includes(part.replace(/(\D{3})[ns]$/, '$1'));
 
 /**
  * Matches a part of the barcode, or else each word of `search` in the
@@ -22,7 +29,9 @@ export function matchesComponent(
   const words = splitWords(`${name} ${component.manufacturerCode ?? ''}`);
   return (
     matchesCode(component.barcode, search) ||
-    splitWords(search).every(part => words.some(word => word.includes(part)))
+    splitWords(search).every(part =>
+      words.some(word => matchesWord(word, part)),
+    )
   );
 }
 

@@ -55,17 +55,21 @@ test('the Failed filter finds one failure among 58 identical couplers', async ()
   );
 });
 
-test.each(['0732 1103-4085', 'TEE', 'tee 110', 'lot-4711'])(
-  'finds a component offline by %j',
-  async search => {
-    const environment = await renderComponents();
-    act(() => environment.setOnline(false));
+test.each([
+  '0732 1103-4085',
+  'TEE',
+  'tee 110',
+  'tees Ø110',
+  'tee 110 mm',
+  'lot-4711',
+])('finds a component offline by %j', async search => {
+  const environment = await renderComponents();
+  act(() => environment.setOnline(false));
 
-    await enterSearch(environment, search);
+  await enterSearch(environment, search);
 
-    expect(getListedNames()).toEqual(['Tee d110']);
-  },
-);
+  expect(getListedNames()).toEqual(['Tee d110']);
+});
 
 test('finds a batch whose weld is not among the cached ones', async () => {
   const newerWelds = Array.from({length: PAGE_SIZE}, () => buildWeld());
