@@ -126,6 +126,16 @@ describe('resuming', () => {
     expect(queryStep(5)).toBeOnTheScreen();
   });
 
+  it('shows a weld that was kept for later on Live', async () => {
+    const page = await openPairedProject();
+    await page.advanceToPhotos();
+
+    await page.press('Close');
+    await page.press('Keep it for later');
+
+    expect(screen.getByText('Weld 1248 is not saved yet')).toBeVisible();
+  });
+
   it('opens Live after saving a draft that was resumed from Projects', async () => {
     const page = await openPairedProject();
     await page.advanceToReview();

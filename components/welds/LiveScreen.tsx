@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
 import {canCreateWeld} from '../../models/permissions';
+import {DraftRow} from '../new-weld/DraftRow';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {Button} from '../ui/Button';
 import {EmptyState} from '../ui/EmptyState';
@@ -17,6 +18,7 @@ export function LiveScreen() {
   const {status} = useCurrentProject();
   return (
     <Screen>
+      <DraftRow />
       <WeldList
         filter={FEED_FILTER}
         header={status === 'completed' ? <TotalsCard /> : <TodayCard />}
