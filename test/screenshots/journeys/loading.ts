@@ -60,14 +60,17 @@ function createJourney(stateName: string, failure: Failure): Journey {
 function createDetailJourney(stateName: string, failure: Failure): Journey {
   return {
     scenes: {
-      [`statistics-${stateName}`]: async phone => {
+      [`statistics-cached-${stateName}`]: async phone => {
         await phone.openProject(BUSY_PROJECT);
         await phone.waitForText('1246');
         await phone.panel.setNetwork(failure.network);
         await phone.pressRow(phone.t('common.today'));
+      },
+      [`weld-list-${stateName}`]: async phone => {
+        await phone.pressRow('Marta Nowak');
         await waitForFailure(phone, failure);
       },
-      [`live-cached-${stateName}`]: phone => phone.pressKeys('common.back'),
+      [`live-cached-${stateName}`]: phone => phone.pressKeys('common.back', 'common.back'),
       [`weld-${stateName}`]: async phone => {
         await phone.pressRow('1246');
         await phone.skipSeconds(2);
