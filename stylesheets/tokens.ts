@@ -115,5 +115,5 @@ export const TOUCH_TARGET = 48;
 export const LARGE_TOUCH_TARGET = 56;
 export const MAX_CONTENT_WIDTH = 720;
 export const FLOATING_SHADOW = '0 2px 8px rgba(8, 14, 20, 0.28)';
-/** Header and tab bar text stops growing here, so that the content keeps its room. */
+/** Text that does not scroll, as in the header and the tab bar, stops growing here, so that the content keeps its room. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useLayout} from '../../stylesheets/layout';
 import {createStyles} from '../../stylesheets/theme';
 import {Logo} from '../ui/Logo';
 import {Text} from '../ui/Text';
@@ -12,6 +13,7 @@ import {EmailForm} from './EmailForm';
 export function SignInScreen({hasPendingInvite}: {hasPendingInvite: boolean}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isTablet} = useLayout();
   const insets = useSafeAreaInsets();
   const scrollView = useRef<ScrollView>(null);
   const [email, setEmail] = useState('');
@@ -33,9 +35,9 @@ export function SignInScreen({hasPendingInvite}: {hasPendingInvite: boolean}) {
         onLayout={() => scrollView.current?.scrollToEnd({animated: false})}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isTablet && styles.centered]}
       >
-        <View style={styles.brand}>
+        <View style={[styles.brand, !isTablet && styles.content]}>
           <Logo width={116} />
           <Text variant="display" color="onSolid" allowFontScaling={false}>
             Trenchlog
@@ -44,7 +46,12 @@ export function SignInScreen({hasPendingInvite}: {hasPendingInvite: boolean}) {
             {t('auth.tagline')}
           </Text>
         </View>
-        <View style={[styles.sheet, {paddingBottom: insets.bottom + 12}]}>
+        <View
+          style={[
+            styles.sheet,
+            isTablet ? styles.card : {paddingBottom: insets.bottom + 12},
+          ]}
+        >
           {isCodeSent ? (
             <CodeForm
               email={email}
@@ -66,8 +73,8 @@ export function SignInScreen({hasPendingInvite}: {hasPendingInvite: boolean}) {
 const useStyles = createStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.bar},
   content: {flexGrow: 1},
+  centered: {justifyContent: 'center', gap: 16, paddingBottom: 48},
   brand: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 12,
@@ -84,4 +91,5 @@ const useStyles = createStyles(({colors}) => ({
     borderTopRightRadius: 24,
     backgroundColor: colors.background,
   },
+  card: {borderRadius: 24, paddingBottom: 24},
 }));

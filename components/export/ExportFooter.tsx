@@ -52,6 +52,7 @@ export function ExportFooter({
     return (
       <>
         <Notice
+          isPinned
           tone="ok"
           icon={CircleCheck}
           title={t('protocols.readyTitle')}
@@ -73,7 +74,7 @@ export function ExportFooter({
     : t('protocols.start');
   return (
     <>
-      {notice && <Notice {...notice} />}
+      {notice && <Notice {...notice} isPinned />}
       <Button
         icon={hasFailed ? RefreshCw : Share}
         label={hasFailed ? t('common.tryAgain') : startLabel}

@@ -78,10 +78,12 @@ const useStyles = createStyles(({colors}) => ({
   overlay: {
     alignItems: 'center',
     justifyContent: 'center',
+    // Keeps the frame clear of the torch button.
+    paddingHorizontal: 60,
     pointerEvents: 'none',
   },
   frame: {
-    width: '70%',
+    width: '100%',
     maxWidth: 420,
     height: 132,
     maxHeight: '80%',

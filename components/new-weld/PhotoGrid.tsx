@@ -31,6 +31,7 @@ export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
   const draftService = useUserServices().draft;
   const {hasLargeText, isShort, isTablet} = useLayout();
   const hasThreeColumns = isTablet || (isShort && !hasLargeText);
+  const isTileSmall = hasThreeColumns && !isTablet && photos.length > 0;
   const cellStyle = [styles.cell, hasThreeColumns && styles.third];
   const [photoToRemove, setPhotoToRemove] = useState<DraftPhoto | null>(null);
 
@@ -53,7 +54,7 @@ export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
           <View style={styles.tile}>
             <DraftPhotoImage photo={photo} index={index} />
             <IconButton
-              variant="overlay"
+              variant="thumbnail"
               icon={Trash}
               label={t('wizard.photos.remove', {number: index + 1})}
               onPress={() => setPhotoToRemove(photo)}
@@ -68,11 +69,11 @@ export function PhotoGrid({photos, canTakePhoto, onTakePhoto}: Props) {
             <Icon
               icon={Camera}
               color="accent"
-              size={hasThreeColumns && photos.length > 0 ? 28 : 40}
+              size={isTileSmall ? 28 : 40}
               strokeWidth={1.8}
             />
             <Text
-              variant={hasThreeColumns ? 'label' : 'heading'}
+              variant={isTileSmall ? 'label' : 'heading'}
               color="accent"
               align="center"
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -119,5 +120,5 @@ const useStyles = createStyles(({colors}) => ({
     borderStyle: 'dashed',
     borderColor: colors.accent,
   },
-  remove: {position: 'absolute', top: 4, right: 4},
+  remove: {position: 'absolute', top: 0, right: 0},
 }));

@@ -54,8 +54,8 @@ export function PhotosStep({
           />
         </>
       }
+      notice={<ResultNotice draft={draft} />}
     >
-      <ResultNotice draft={draft} />
       <ScrollContent>
         <StepTitle
           title={t('wizard.photos.title')}

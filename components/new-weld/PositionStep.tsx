@@ -43,8 +43,8 @@ export function PositionStep({draft, onBack}: StepProps) {
           onPress={() => draftService.goToStep('photos')}
         />
       }
+      notice={<ResultNotice draft={draft} />}
     >
-      <ResultNotice draft={draft} />
       <ScrollContent>
         <StepTitle
           title={t('wizard.position.title')}

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 
+import {useLayout} from '../../stylesheets/layout';
 import {useTheme} from '../../stylesheets/theme';
 import {
   MAX_BAR_FONT_SCALE,
@@ -11,12 +12,9 @@ import {
 import {Text} from '../ui/Text';
 import {useAnnouncement} from '../ui/useAnnouncement';
 
-const SIZE = 244;
-const STROKE_WIDTH = 18;
+const REGULAR_RING = {size: 244, strokeWidth: 18};
+const SMALL_RING = {size: 208, strokeWidth: 12};
 const MAX_LARGE_VALUE_LENGTH = 5;
-const CENTER = SIZE / 2;
-const RING_RADIUS = (SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 
 type Props = {
   tone: Tone;
@@ -40,17 +38,28 @@ export function StatusRing({
   const {colors} = useTheme();
   useAnnouncement(title);
   const {color, background} = TONE_COLORS[tone];
+  const {hasLargeText, isShort} = useLayout();
+  const isSmall = isShort && !hasLargeText;
+  const {size, strokeWidth} = isSmall ? SMALL_RING : REGULAR_RING;
+  const center = size / 2;
+  const radius = (size - strokeWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
   const circle = {
-    cx: CENTER,
-    cy: CENTER,
-    r: RING_RADIUS,
+    cx: center,
+    cy: center,
+    r: radius,
     fill: 'none',
-    strokeWidth: STROKE_WIDTH,
+    strokeWidth,
   };
   return (
-    <View style={styles.ring}>
+    <View
+      style={[
+        styles.ring,
+        {width: size, height: size, paddingHorizontal: strokeWidth + 12},
+      ]}
+    >
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors[background]} />
           {fraction > 0 && (
             <Circle
@@ -58,9 +67,9 @@ export function StatusRing({
               stroke={colors[color]}
               strokeLinecap="round"
               strokeDasharray={`${
-                CIRCUMFERENCE * Math.min(fraction, 1)
-              } ${CIRCUMFERENCE}`}
-              transform={`rotate(-90 ${CENTER} ${CENTER})`}
+                circumference * Math.min(fraction, 1)
+              } ${circumference}`}
+              transform={`rotate(-90 ${center} ${center})`}
             />
           )}
         </Svg>
@@ -80,7 +89,9 @@ export function StatusRing({
           allowFontScaling={false}
           style={[
             styles.value,
-            value.length <= MAX_LARGE_VALUE_LENGTH && styles.largeValue,
+            !isSmall &&
+              value.length <= MAX_LARGE_VALUE_LENGTH &&
+              styles.largeValue,
           ]}
         >
           {value}
@@ -102,13 +113,10 @@ export function StatusRing({
 
 const styles = StyleSheet.create({
   ring: {
-    width: SIZE,
-    height: SIZE,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    paddingHorizontal: 32,
   },
   value: {fontVariant: ['tabular-nums']},
   largeValue: {fontSize: 52, lineHeight: 58},

@@ -24,7 +24,7 @@ export function ProjectRow({project}: {project: Project}) {
         <IconLine icon={MapPin} text={project.siteAddress} />
       )}
       <View style={styles.status}>
-        <Text variant="detail" color="secondary">
+        <Text variant="detail" color="secondary" style={styles.activity}>
           {lastActivityText}
         </Text>
         <SyncBadge projectId={project.id} />
@@ -53,6 +53,7 @@ function WeldCountTile({count}: {count: number}) {
 }
 
 const styles = StyleSheet.create({
+  activity: {flexShrink: 1},
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -22,7 +22,6 @@ type Props = {status: Project['status']};
 export function ProjectsScreen({status}: Props) {
   return (
     <Screen>
-      {status === 'active' && <DraftRow />}
       <ProjectList status={status} />
     </Screen>
   );
@@ -34,21 +33,30 @@ function ProjectList({status}: Props) {
   const {canCreateProjects} = useCurrentUser();
   const {query, receivedInvites, refetch} = useProjectList();
   const invites = status === 'active' ? receivedInvites : [];
+  const draftRow = status === 'active' && <DraftRow />;
 
   if (!query.data) {
-    return <QueryState query={query} />;
+    return (
+      <>
+        {draftRow}
+        <QueryState query={query} />
+      </>
+    );
   }
   const projects = query.data
     .filter(project => project.status === status)
     .sort(compareByLastActivity);
   if (projects.length === 0 && invites.length === 0) {
     return (
-      <ProjectsEmptyState
-        status={status}
-        hasOtherProjects={query.data.length > 0}
-        isRefreshing={query.isFetching}
-        onRefresh={refetch}
-      />
+      <>
+        {draftRow}
+        <ProjectsEmptyState
+          status={status}
+          hasOtherProjects={query.data.length > 0}
+          isRefreshing={query.isFetching}
+          onRefresh={refetch}
+        />
+      </>
     );
   }
 
@@ -65,6 +73,7 @@ function ProjectList({status}: Props) {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>
+            {draftRow}
             {invites.map(invite => (
               <ReceivedInviteCard key={invite.id} invite={invite} />
             ))}

@@ -58,9 +58,9 @@ export function SyncQueueScreen() {
           />
         )
       }
+      notice={<OfflineNotice />}
     >
-      <OfflineNotice />
-      <DraftRow />
+      {!hasUnsentWelds && <DraftRow />}
       {hasUnsentWelds ? (
         <SectionList
           sections={sections}
@@ -68,6 +68,7 @@ export function SyncQueueScreen() {
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <>
+              <DraftRow />
               {entries.length > 0 && <QueueSummary entries={entries} />}
               <StorageProblems
                 hasLoadFailed={hasLoadFailed}

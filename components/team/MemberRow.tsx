@@ -42,7 +42,7 @@ export function MemberRow({member, isEditable}: Props) {
           text={member.company ? `${roleName} · ${member.company}` : roleName}
         />
         {member.displayName !== null && (
-          <Text variant="detail" color="secondary" numberOfLines={1}>
+          <Text variant="detail" color="secondary">
             {member.email}
           </Text>
         )}

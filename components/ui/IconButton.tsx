@@ -20,6 +20,8 @@ const ICON_COLORS = {
   create: 'onCreate',
   /** Over a photo or the camera. */
   overlay: 'onSolid',
+  /** Over a thumbnail, of which it hides little. */
+  thumbnail: 'onSolid',
   /** Over the map. */
   floating: 'text',
 } satisfies Record<string, ColorName>;
@@ -52,7 +54,11 @@ export function IconButton({
       style={[styles.target, style]}
     >
       <View style={[styles.face, styles[variant]]}>
-        <Icon icon={icon} color={ICON_COLORS[variant]} size={24} />
+        <Icon
+          icon={icon}
+          color={ICON_COLORS[variant]}
+          size={variant === 'thumbnail' ? 18 : 24}
+        />
       </View>
       {badgeCount > 0 && (
         <View style={styles.badge}>
@@ -87,6 +93,7 @@ const useStyles = createStyles(({colors}) => ({
   bar: {},
   create: {width: 38, height: 38, backgroundColor: colors.create},
   overlay: {backgroundColor: colors.scrim},
+  thumbnail: {width: 34, height: 34, backgroundColor: colors.scrim},
   floating: {
     borderRadius: RADIUS,
     backgroundColor: colors.raised,

@@ -77,14 +77,15 @@ export function ListRow({
       {hasChevron && <Icon icon={ChevronRight} color="secondary" size={20} />}
     </>
   );
+  const rowStyle = [styles.row, hasLargeText && styles.topAligned];
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      style={({pressed}) => [styles.row, pressed && styles.pressed]}
+      style={({pressed}) => [rowStyle, pressed && styles.pressed]}
     >
       {content}
     </Pressable>
@@ -137,6 +138,7 @@ const useStyles = createStyles(({colors}) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.separator,
   },
+  topAligned: {alignItems: 'flex-start'},
   pressed: {backgroundColor: colors.surface},
   texts: {flex: 1, gap: 2},
   trailing: {maxWidth: '42%', alignItems: 'flex-end', gap: 6},

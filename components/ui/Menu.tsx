@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     gap: 14,
     minHeight: LARGE_TOUCH_TARGET,
     paddingHorizontal: 4,
+    paddingVertical: 8,
   },
   label: {flex: 1},
   cancel: {marginTop: 8},

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useLayout} from '../../stylesheets/layout';
 import {
+  MAX_BAR_FONT_SCALE,
   PAGE_MARGIN,
   TONE_COLORS,
   TOUCH_TARGET,
@@ -21,6 +22,8 @@ type Props = {
   action?: {label: string; onPress: () => void};
   /** Runs from edge to edge under the header, with its action on the same line if there is room. */
   isStrip?: boolean;
+  /** For a notice that does not scroll. Large text grows less in it. */
+  isPinned?: boolean;
 };
 
 /** A message that stays on the screen for as long as its cause does. */
@@ -31,16 +34,23 @@ export function Notice({
   message,
   action,
   isStrip = false,
+  isPinned = isStrip,
 }: Props) {
   const {color} = TONE_COLORS[tone];
-  const {isNarrow} = useLayout();
-  const isActionInline = isStrip && !isNarrow;
+  const {hasLargeText} = useLayout();
+  const isActionInline = isStrip && !hasLargeText;
+  const fontLimit = isPinned ? MAX_BAR_FONT_SCALE : undefined;
   const actionLink = action && (
     <Touchable
       onPress={action.onPress}
       style={[styles.action, !isActionInline && styles.actionBelow]}
     >
-      <Text variant="label" color={color} style={styles.underlined}>
+      <Text
+        maxFontSizeMultiplier={fontLimit}
+        variant="label"
+        color={color}
+        style={styles.underlined}
+      >
         {action.label}
       </Text>
     </Touchable>
@@ -53,8 +63,16 @@ export function Notice({
     >
       <Icon icon={icon} color={color} size={20} />
       <View style={[styles.texts, isStrip && styles.stripTexts]}>
-        {title !== undefined && <Text variant="strong">{title}</Text>}
-        <Text variant="detail" color={isStrip ? color : 'text'}>
+        {title !== undefined && (
+          <Text maxFontSizeMultiplier={fontLimit} variant="strong">
+            {title}
+          </Text>
+        )}
+        <Text
+          maxFontSizeMultiplier={fontLimit}
+          variant="detail"
+          color={isStrip ? color : 'text'}
+        >
           {message}
         </Text>
         {!isActionInline && actionLink}

@@ -13,6 +13,8 @@ import {useFocusedInputScroll} from './useFocusedInputScroll';
 
 type Props = {
   header?: ReactNode;
+  /** A strip between the header and the content, as wide as the header. */
+  notice?: ReactNode;
   /** The main actions, pinned above the home bar and the keyboard. */
   footer?: ReactNode;
   /** Lets a map or a camera use a tablet's whole width. */
@@ -24,7 +26,13 @@ type Props = {
 const SIDE_EDGES: Edge[] = ['left', 'right'];
 const SIDE_AND_BOTTOM_EDGES: Edge[] = ['left', 'right', 'bottom'];
 
-export function Screen({header, footer, isFullWidth = false, children}: Props) {
+export function Screen({
+  header,
+  notice,
+  footer,
+  isFullWidth = false,
+  children,
+}: Props) {
   const styles = useStyles();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
@@ -49,6 +57,7 @@ export function Screen({header, footer, isFullWidth = false, children}: Props) {
         style={styles.fill}
       >
         {header}
+        {notice}
         <SafeAreaView
           edges={isAboveTabBar ? SIDE_EDGES : SIDE_AND_BOTTOM_EDGES}
           style={styles.fill}

@@ -15,10 +15,15 @@ type Props = {
 export function SectionLabel({title, accessory, isInList = false}: Props) {
   return (
     <View style={[styles.row, isInList && styles.inList]}>
-      <Text role="heading" variant="label" color="accent" style={styles.title}>
+      <Text
+        role="heading"
+        variant="label"
+        color="accent"
+        style={styles.shrinking}
+      >
         {title}
       </Text>
-      {accessory}
+      {accessory ? <View style={styles.shrinking}>{accessory}</View> : null}
     </View>
   );
 }
@@ -42,6 +47,6 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   inList: {paddingHorizontal: PAGE_MARGIN, paddingTop: 16, paddingBottom: 4},
-  title: {flexShrink: 1},
+  shrinking: {flexShrink: 1},
   section: {gap: 6},
 });

@@ -56,7 +56,7 @@ function Banner({banner}: {banner: BannerProps}) {
   return (
     <View style={[styles.frame, {paddingTop: insets.top + HEADER_HEIGHT + 8}]}>
       <View style={styles.shadow}>
-        <Notice {...banner} icon={ICONS[banner.tone]} />
+        <Notice {...banner} isPinned icon={ICONS[banner.tone]} />
       </View>
     </View>
   );

@@ -40,8 +40,8 @@ export function FilteredWeldList({title, filter, listHeader}: Props) {
       header={
         <Header title={title} subtitle={project.name} right={sortToggle} />
       }
+      notice={<LastUpdateNotice />}
     >
-      <LastUpdateNotice />
       <WeldList
         // A new order or filter starts at the top instead of following a row.
         key={JSON.stringify(sortedFilter)}

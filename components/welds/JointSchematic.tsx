@@ -7,6 +7,8 @@ import {useLayout} from '../../stylesheets/layout';
 import {createStyles, useTheme} from '../../stylesheets/theme';
 import {RADIUS} from '../../stylesheets/tokens';
 import {useFormat} from '../../translation/useFormat';
+import {Card} from '../ui/Card';
+import {LabeledValue, ValueGrid} from '../ui/LabeledValue';
 import {Text} from '../ui/Text';
 
 const HEIGHT = 156;
@@ -20,6 +22,13 @@ const PIPE_HEIGHT = 38;
 const COIL_YS = [PIPE_TOP - 4, PIPE_TOP + PIPE_HEIGHT + 4];
 /** The values have fixed positions on the drawing, which leaves little room to grow. */
 const MAX_FONT_SCALE = 1.15;
+const VALUE_NAMES = [
+  'voltage',
+  'fusionTime',
+  'energy',
+  'diameter',
+  'ambient',
+] as const;
 
 type Props = {
   weld: Pick<
@@ -28,14 +37,38 @@ type Props = {
   >;
 };
 
-/** A section through an electrofusion joint, with the unit's values drawn on it. */
+/** A section through an electrofusion joint, with the unit's values drawn on it. Large text gets a list instead. */
 export function JointSchematic({weld}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {hasLargeText} = useLayout();
   const {formatNumber} = useFormat();
   const formatValue = (value: number | null, unit: string) =>
     value === null ? null : `${formatNumber(value)} ${unit}`;
   const voltage = formatValue(weld.nominalVoltageV, 'V');
+  const readings = {
+    fusionTime: formatValue(weld.durationS, 's'),
+    energy: formatValue(weld.energyKJ, 'kJ'),
+    diameter: weld.diameterMm === null ? null : `Ø ${weld.diameterMm} mm`,
+    ambient: formatValue(weld.ambientTempC, '°C'),
+  };
+
+  if (hasLargeText) {
+    const values = {voltage, ...readings};
+    return (
+      <Card>
+        <ValueGrid>
+          {VALUE_NAMES.map(name => (
+            <LabeledValue
+              key={name}
+              label={t(`welds.${name}`)}
+              value={values[name] ?? t('welds.notRecorded')}
+            />
+          ))}
+        </ValueGrid>
+      </Card>
+    );
+  }
 
   return (
     <View style={styles.card}>
@@ -51,27 +84,24 @@ export function JointSchematic({weld}: Props) {
         </Text>
       </View>
       <View style={[styles.values, styles.upperValues]}>
-        <Reading
-          label={t('welds.fusionTime')}
-          value={formatValue(weld.durationS, 's')}
-        />
+        <Reading label={t('welds.fusionTime')} value={readings.fusionTime} />
         <Reading
           align="right"
           label={t('welds.energy')}
-          value={formatValue(weld.energyKJ, 'kJ')}
+          value={readings.energy}
         />
       </View>
       <View style={[styles.values, styles.lowerValues]}>
         <Reading
           isOnPipe
           label={t('welds.diameter')}
-          value={weld.diameterMm === null ? null : `Ø ${weld.diameterMm} mm`}
+          value={readings.diameter}
         />
         <Reading
           isOnPipe
           align="right"
           label={t('welds.ambient')}
-          value={formatValue(weld.ambientTempC, '°C')}
+          value={readings.ambient}
         />
       </View>
     </View>

@@ -6,11 +6,12 @@ import {View} from 'react-native';
 import {toCalendarDate} from '../../models/calendar';
 import {getSummaryQuery} from '../../services/queries/welds';
 import {createStyles} from '../../stylesheets/theme';
-import {PAGE_MARGIN} from '../../stylesheets/tokens';
+import {MAX_BAR_FONT_SCALE, PAGE_MARGIN} from '../../stylesheets/tokens';
 import {useFormat} from '../../translation/useFormat';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {useIsOnline, useServices} from '../ServicesContext';
-import {IconLine} from '../ui/ListRow';
+import {Icon} from '../ui/Icon';
+import {Text} from '../ui/Text';
 import {useToday} from './useToday';
 
 type Props = {
@@ -39,21 +40,29 @@ export function LastUpdateNotice({updatedAtMs}: Props) {
       : formatDateTime(dataUpdatedAt);
   return (
     <View aria-live="polite" style={styles.strip}>
-      <IconLine
-        icon={History}
+      <Icon icon={History} color="warning" size={20} />
+      <Text
+        variant="detail"
         color="warning"
-        text={t(isOnline ? 'welds.serverUnreachable' : 'welds.lastUpdate', {
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.text}
+      >
+        {t(isOnline ? 'welds.serverUnreachable' : 'welds.lastUpdate', {
           time,
         })}
-      />
+      </Text>
     </View>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
   strip: {
-    paddingHorizontal: PAGE_MARGIN + 3,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: PAGE_MARGIN,
     paddingVertical: 6,
     backgroundColor: colors.warningBackground,
   },
+  text: {flex: 1},
 }));

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -13,7 +15,6 @@ import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
-import {OUTCOME_STYLES} from './OutcomeBadge';
 
 const CHART_HEIGHT = 44;
 
@@ -87,10 +88,10 @@ function Count({outcome, count, label}: CountProps) {
       </Text>
       <View>
         <Icon
-          icon={OUTCOME_STYLES[outcome].icon}
+          icon={outcome === 'ok' ? CircleCheck : CircleX}
           color={color}
-          size={14}
-          strokeWidth={3}
+          size={15}
+          strokeWidth={2.4}
         />
         <Text variant="caption" color="secondary">
           {label}

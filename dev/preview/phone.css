@@ -66,7 +66,7 @@ html[data-framed='true'] [style*='safe-area-inset-top'] {
 }
 
 .camera-label {
-  width: min(66%, 280px);
+  width: min(100% - 140px, 260px);
 }
 
 .camera-label[data-focused='false'] {

@@ -4,7 +4,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 
@@ -19,16 +18,18 @@ import {Section} from '../../ui/SectionLabel';
 import {Text} from '../../ui/Text';
 import {Tile} from '../../ui/Tile';
 import {Touchable} from '../../ui/Touchable';
-import {PhotoViewer} from './PhotoViewer';
 
 const THUMBNAIL_SIZE = 84;
 
-type Props = {weld: Weld; photos: PhotoSource[]};
+type Props = {
+  weld: Weld;
+  photos: PhotoSource[];
+  onOpenPhoto: (index: number) => void;
+};
 
-export function PhotoStrip({weld, photos}: Props) {
+export function PhotoStrip({weld, photos, onOpenPhoto}: Props) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
   const {photoCount, receivedPhotoCount} = weld;
   const unlistedIcon = isOnline ? ImageIcon : CloudOff;
 
@@ -56,7 +57,7 @@ export function PhotoStrip({weld, photos}: Props) {
                 number: index + 1,
                 total: photos.length,
               })}
-              onPress={() => setOpenIndex(index)}
+              onPress={() => onOpenPhoto(index)}
             >
               <Thumbnail photo={photo} />
             </Touchable>
@@ -72,13 +73,6 @@ export function PhotoStrip({weld, photos}: Props) {
         <Text variant="detail" color="secondary">
           {t('weldDetail.photosWhenOnline')}
         </Text>
-      )}
-      {openIndex !== null && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={openIndex}
-          onClose={() => setOpenIndex(null)}
-        />
       )}
     </Section>
   );

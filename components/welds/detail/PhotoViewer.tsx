@@ -23,15 +23,18 @@ import {IconButton} from '../../ui/IconButton';
 import {ModalLayer} from '../../ui/OverlayHost';
 import {Text} from '../../ui/Text';
 import {Pager} from './Pager';
+import {useWeld} from './useWeld';
 import {ZoomableImage} from './ZoomableImage';
 
-type Props = {photos: PhotoSource[]; initialIndex: number; onClose: () => void};
+type Props = {weldId: string; initialIndex: number; onClose: () => void};
 
-export function PhotoViewer({photos, initialIndex, onClose}: Props) {
+export function PhotoViewer({weldId, initialIndex, onClose}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {formatDateTime} = useFormat(useCurrentProject().timeZone);
+  const project = useCurrentProject();
+  const {formatDateTime} = useFormat(project.timeZone);
+  const {photos} = useWeld(project.id, weldId);
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const takenAt = photos[index]?.takenAt;

@@ -13,6 +13,7 @@ import {Screen} from '../../ui/Screen';
 import {LastUpdateNotice} from '../LastUpdateNotice';
 import {useWeldList} from '../useWeldList';
 import {Pager} from './Pager';
+import {PhotoViewer} from './PhotoViewer';
 import {useSwipeOrder} from './useSwipeOrder';
 import {useWeld} from './useWeld';
 import {WeldActions} from './WeldActions';
@@ -27,12 +28,35 @@ export function WeldDetailScreen({route}: RootScreenProps<'WeldDetail'>) {
       {filter ? (
         <SwipeableWelds key={weldId} weldId={weldId} filter={filter} />
       ) : (
-        <Screen header={<WeldHeader weldId={weldId} />}>
-          <LastUpdateNotice />
-          <WeldPage isActive weldId={weldId} />
-        </Screen>
+        <SingleWeld weldId={weldId} />
       )}
     </ProjectProvider>
+  );
+}
+
+/** The screen renders `viewer`, because a rotation mounts the pages anew. */
+function usePhotoViewer(weldId: string) {
+  const [index, openPhoto] = useState<number | null>(null);
+  const viewer = index !== null && (
+    <PhotoViewer
+      weldId={weldId}
+      initialIndex={index}
+      onClose={() => openPhoto(null)}
+    />
+  );
+  return {viewer, openPhoto};
+}
+
+function SingleWeld({weldId}: {weldId: string}) {
+  const {viewer, openPhoto} = usePhotoViewer(weldId);
+  return (
+    <Screen
+      header={<WeldHeader weldId={weldId} />}
+      notice={<LastUpdateNotice />}
+    >
+      <WeldPage isActive weldId={weldId} onOpenPhoto={openPhoto} />
+      {viewer}
+    </Screen>
   );
 }
 
@@ -49,6 +73,8 @@ function SwipeableWelds({
   const list = useWeldList(filter, {refetchOnMount: false});
   const ids = useSwipeOrder(list.welds, weldId);
   const [index, setIndex] = useState(ids.indexOf(weldId));
+  const currentId = ids[index] ?? weldId;
+  const {viewer, openPhoto} = usePhotoViewer(currentId);
   const hasNext = index < ids.length - 1;
 
   function showWeld(nextIndex: number) {
@@ -74,23 +100,24 @@ function SwipeableWelds({
     <Screen
       header={
         <WeldHeader
-          weldId={ids[index] ?? weldId}
+          weldId={currentId}
           subtitle={ids.length > 1 ? subtitle : undefined}
           onShowPrevious={index > 0 ? () => showWeld(index - 1) : undefined}
           onShowNext={hasNext ? () => showWeld(index + 1) : undefined}
         />
       }
+      notice={<LastUpdateNotice />}
     >
-      <LastUpdateNotice />
       <Pager
         items={ids}
         getKey={id => id}
         index={index}
         onIndexChange={showWeld}
         renderPage={(id, isActive) => (
-          <WeldPage weldId={id} isActive={isActive} />
+          <WeldPage weldId={id} isActive={isActive} onOpenPhoto={openPhoto} />
         )}
       />
+      {viewer}
     </Screen>
   );
 }

@@ -16,9 +16,17 @@ import {WeldNotices} from './WeldNotices';
 import {WeldPosition} from './WeldPosition';
 import {UnitRecord, WeldIdentity} from './WeldValues';
 
-type Props = {weldId: string; isActive: boolean};
+type Props = {
+  weldId: string;
+  isActive: boolean;
+  onOpenPhoto: (index: number) => void;
+};
 
-export const WeldPage = memo(function Page({weldId, isActive}: Props) {
+export const WeldPage = memo(function Page({
+  weldId,
+  isActive,
+  onOpenPhoto,
+}: Props) {
   const {t} = useTranslation();
   const project = useCurrentProject();
   const {query, weld, syncState, photos, history} = useWeld(project.id, weldId);
@@ -46,7 +54,7 @@ export const WeldPage = memo(function Page({weldId, isActive}: Props) {
           action={{label: t('common.tryAgain'), onPress: () => query.refetch()}}
         />
       )}
-      <PhotoStrip weld={weld} photos={photos} />
+      <PhotoStrip weld={weld} photos={photos} onOpenPhoto={onOpenPhoto} />
       <WeldPosition weld={weld} isActive={isActive} />
       <UnitRecord weld={weld} />
       {history && <WeldHistory weld={weld} history={history} />}

@@ -29,6 +29,8 @@ const deleteStoredItems = (phone: DemoPhone) =>
 function createJourney(stateName: string, failure: Failure): Journey {
   const openTab = (key: ParseKeys) => async (phone: DemoPhone) => {
     await phone.selectTab(key);
+    // Passes the delay before a query's automatic retry.
+    await phone.skipSeconds(2);
     await waitForFailure(phone, failure);
   };
   return {

@@ -153,7 +153,7 @@ export const wizardJourneys: Record<string, Journey> = {
         await phone.pressKeys('common.back');
       },
       'queue-offline': phone =>
-        phone.pressButton(phone.t('sync.titleWithCount', {count: 3})),
+        phone.pressRow(phone.t('sync.title')),
       'queue-loading': phone => phone.panel.setNetwork('stalled'),
       'queue-error': async phone => {
         await phone.panel.setNetwork('refusing');
@@ -183,7 +183,7 @@ export const wizardJourneys: Record<string, Journey> = {
         await phone.pressRow(phone.t('wizard.draft.title'));
         await phone.wizard.saveWeld();
         await phone.openApp();
-        await phone.pressButton(phone.t('sync.titleWithCount', {count: 2}));
+        await phone.pressRow(phone.t('sync.title'));
         await phone.waitForKey('sync.reasons.completed');
       },
       'queue-delete-dialog': phone => phone.pressKeys('sync.delete'),
