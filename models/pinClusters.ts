@@ -65,12 +65,14 @@ export function clusterPins(pins: Pin[], mapZoom: number): PinCluster[] {
       geometry: {type: 'Point', coordinates: [cell[0].lng, cell[0].lat]},
     })),
   );
+  // First pins are a radius apart, whereas markers at the centroids would overlap.
   return clusterer
     .getClusters([-180, -90, 180, 90], zoom)
-    .map(({properties, geometry}) => {
-      const [lng = 0, lat = 0] = geometry.coordinates;
-      return {lat, lng, pins: properties.cell};
-    });
+    .map(({properties: {cell}}) => ({
+      lat: cell[0].lat,
+      lng: cell[0].lng,
+      pins: cell,
+    }));
 }
 
 /** Returns the zoom above `mapZoom` at which `cluster` splits, or null if its pins share one spot. */
