@@ -48,8 +48,8 @@ export class DemoPhone extends Phone {
     return this.waitForText(this.t(key));
   }
 
-  scrollToHeading(name: string) {
-return this.app.getByRole('heading', {name}).evaluate(element => element.scrollIntoView());
+  getHeading(name: string) {
+    return this.app.getByRole('heading', {name});
   }
 
   /** Makes the app's timers and its clock jump ahead. */

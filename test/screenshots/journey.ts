@@ -1,3 +1,5 @@
+import type {Locator} from '@playwright/test';
+
 import type {MemoryState} from '../../dev/memory-api/memoryState';
 import type {DemoPhone} from './DemoPhone';
 
@@ -12,4 +14,6 @@ export type Journey = {
   arrange?: (state: MemoryState) => void;
   /** In order, by file name. */
   scenes: Record<string, Scene>;
+  /** The element that a scene scrolls to the top at each size. */
+  scrollTargets?: Record<string, (phone: DemoPhone) => Locator>;
 };

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import {expect, test} from '@playwright/test';
+import {expect, test, type Locator} from '@playwright/test';
 
 import {findAccessibilityViolations} from '../e2e/support/accessibility';
 import type {DemoPhone} from './DemoPhone';
@@ -22,11 +22,12 @@ const JOURNEYS = {
   ...accountJourneys,
 };
 
-async function captureScene(phone: DemoPhone, sceneName: string) {
+async function captureScene(phone: DemoPhone, sceneName: string, scrollTarget?: Locator) {
   const languageTag = test.info().project.name;
   const checkedSchemes = new Set<string>();
   for (const variant of VARIANTS) {
     await phone.applyVariant(variant);
+await scrollTarget?.evaluate(element => element.scrollIntoView());
     await phone.captureScreen(
       path.join(OUTPUT_DIRECTORY, languageTag, variant.name, `${sceneName}.png`),
     );
@@ -52,7 +53,7 @@ for (const [journeyName, journey] of Object.entries(JOURNEYS)) {
         await test.step(sceneName, async () => {
           await reachScene(phone);
           if (SCENE_PATTERN.test(sceneName)) {
-            await captureScene(phone, sceneName);
+            await captureScene(phone, sceneName, journey.scrollTargets?.[sceneName]?.(phone));
           }
         });
       }

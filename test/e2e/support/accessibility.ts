@@ -1,14 +1,23 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 
 import {TOUCH_TARGET} from '../../../stylesheets/tokens';
 import type {Phone} from './Phone';
 
+declare global {
+  interface Window {
+    axe?: typeof axe;
+  }
+}
+
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
-/** Only a browser needs a tab stop on a scroll view in order to scroll it. */
-const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
-
-const FRAME_SELECTOR = 'iframe[title="Phone"]';
+const AXE_OPTIONS: axe.RunOptions = {
+  runOnly: WCAG_TAGS,
+  resultTypes: ['violations'],
+  selectors: false,
+  // Only a browser needs a tab stop on a scroll view in order to scroll it.
+  rules: {'scrollable-region-focusable': {enabled: false}},
+};
 
 /** react-native-notifier keeps an empty button above the screen, where a phone cannot focus it. */
 const HIDDEN_BANNER_SELECTOR = '[style*="translateY(-"] > button';
@@ -17,16 +26,25 @@ const CONTROL_SELECTOR = ['button', 'checkbox', 'radio', 'tab']
   .map(role => `[role=${role}]:not(${HIDDEN_BANNER_SELECTOR})`)
   .join(',');
 
+/** Runs in the app's frame only, and loads axe once per start of the app. */
 async function findAxeViolations({page}: Phone): Promise<string[]> {
-  const {violations} = await new AxeBuilder({page})
-    // The default mode opens another page for each run.
-    .setLegacyMode()
-    .include([FRAME_SELECTOR, 'body'])
-    .exclude([FRAME_SELECTOR, HIDDEN_BANNER_SELECTOR])
-    .options({resultTypes: ['violations']})
-    .withTags(WCAG_TAGS)
-    .disableRules(BROWSER_ONLY_RULES)
-    .analyze();
+  const frame = page.frame('phone');
+  if (!frame) {
+    throw new Error('The page has no frame named "phone"');
+  }
+  if (await frame.evaluate(() => window.axe === undefined)) {
+    await frame.addScriptTag({content: axe.source});
+  }
+  const violations = await frame.evaluate(
+    async ({exclude, options}) =>
+      (
+        await window.axe?.run({include: ['body'], exclude}, options)
+      )?.violations,
+    {exclude: [HIDDEN_BANNER_SELECTOR], options: AXE_OPTIONS},
+  );
+  if (!violations) {
+    throw new Error('axe did not load in the frame named "phone"');
+  }
   return violations.flatMap(({id, nodes}) =>
     nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
   );

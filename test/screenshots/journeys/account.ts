@@ -43,16 +43,14 @@ export const accountJourneys: Record<string, Journey> = {
     },
   },
   'profile and deletion': {
+scrollTargets: {'deletion-successor': phone => phone.getHeading(BUSY_PROJECT.name)},
     scenes: {
       profile: phone => phone.pressKeys('profile.title'),
       deletion: async phone => {
         await phone.pressRow(phone.t('deletion.request'));
         await phone.waitForKey('deletion.keptTitle');
       },
-      'deletion-successor': async phone => {
-        await phone.chooseOption('Jonas Weber');
-        await phone.scrollToHeading(BUSY_PROJECT.name);
-      },
+      'deletion-successor': phone => phone.chooseOption('Jonas Weber'),
       'deletion-dialog': phone => phone.pressKeys('deletion.submit'),
       'deletion-requested': async phone => {
         await phone.pressKeys('deletion.confirm');

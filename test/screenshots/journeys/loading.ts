@@ -16,7 +16,7 @@ type Failure = {
 
 const waitForFailure = (phone: DemoPhone, {titleKey}: Failure) =>
   titleKey
-    ? phone.app.getByRole('heading', {name: phone.t(titleKey)}).waitFor()
+    ? phone.getHeading(phone.t(titleKey)).waitFor()
     : phone.app.getByRole('progressbar').first().waitFor();
 
 /** Deletes the phone's offline copy and keeps its session. */

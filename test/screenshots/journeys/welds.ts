@@ -3,10 +3,11 @@ import type {Journey} from '../journey';
 
 export const weldJourneys: Record<string, Journey> = {
   'feed and weld detail': {
+scrollTargets: {'weld-position': phone => phone.getHeading(phone.t('weldDetail.photos'))},
     scenes: {
       live: phone => phone.openProject(BUSY_PROJECT),
       weld: phone => phone.pressRow('1246'),
-      'weld-position': phone => phone.scrollToHeading(phone.t('weldDetail.photos')),
+      'weld-position': phone => phone.waitForKey('weldDetail.history.title'),
       'weld-photo': phone =>
         phone.pressButton(phone.t('weldDetail.photoPosition', {number: 1, total: 2})),
       'weld-menu': phone => phone.pressKeys('common.close', 'weldDetail.actions'),
