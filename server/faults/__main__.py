@@ -80,7 +80,8 @@ async def run_faults(stack: Stack, round_count: int, seed: int) -> bool:
             kill_counts = await kill_services(services, round_count, seed)
             faults_ended.set()
 
-        print("Verifying; an interrupted export fails only at its deadline", file=sys.stderr)
+    print("Verifying; an interrupted export fails only at its deadline", file=sys.stderr)
+    async with open_client(stack.api_urls[0], site.manager) as manager:
         defects = await count_upload_defects(manager, site.project_id, ledger)
         export_states = await count_export_states(manager, site.project_id, ledger)
         exported_weld_count = await count_exported_welds(manager, site.project_id)

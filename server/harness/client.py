@@ -24,7 +24,10 @@ async def open_client(api_url: str, account: Account) -> AsyncIterator[ClientSes
     async with ClientSession(
         api_url,
         connector=TCPConnector(limit=0),
-        headers={"Authorization": f"Bearer {account.access_token}", "Accept-Encoding": "gzip"},
+        headers={
+            "Authorization": f"Bearer {account.issue_access_token()}",
+            "Accept-Encoding": "gzip",
+        },
         timeout=REQUEST_TIMEOUT,
         raise_for_status=True,
     ) as client:

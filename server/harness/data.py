@@ -11,10 +11,11 @@ from uuid import UUID, uuid4
 from PIL import Image
 from sqlalchemy.orm import Session
 
-from trenchlog.auth.service import create_auth_session
+from trenchlog.auth.service import compute_session_expiry
+from trenchlog.auth.tokens import TokenAudience, encode_token
 from trenchlog.components.models import ComponentType
 from trenchlog.database import open_privileged_session
-from trenchlog.models import Membership, Project, User
+from trenchlog.models import AuthSession, Membership, Project, User
 from trenchlog.projects.models import Role
 from trenchlog.welds.models import WeldResult
 from trenchlog.welds.schemas import WeldInput
@@ -35,7 +36,11 @@ unit_weld_numbers = count(1)
 @dataclass(frozen=True)
 class Account:
     id: UUID
-    access_token: str
+    auth_session_id: UUID
+
+    def issue_access_token(self) -> str:
+        """A run on a slow machine can outlast one token."""
+        return encode_token(self.id, self.auth_session_id, TokenAudience.ACCESS)
 
 
 @dataclass(frozen=True)
@@ -71,7 +76,9 @@ def create_account(session: Session, display_name: str) -> Account:
     user = User(email=f"{uuid4().hex}@example.com", display_name=display_name)
     session.add(user)
     session.flush()
-    return Account(user.id, create_auth_session(session, user.id).access_token)
+    auth_session = AuthSession(id=uuid4(), user_id=user.id, expires_at=compute_session_expiry())
+    session.add(auth_session)
+    return Account(user.id, auth_session.id)
 
 
 def create_site() -> Site:

@@ -4,14 +4,14 @@ import sys
 import tempfile
 import time
 from datetime import timedelta
-from unittest.mock import Mock
+from unittest.mock import DEFAULT, Mock
 from uuid import uuid4
 
 import pytest
 from celery import Celery
 from openpyxl import Workbook
 from sqlalchemy import update
-from sqlalchemy.exc import NoResultFound
+from sqlalchemy.exc import NoResultFound, OperationalError
 
 from tests import factories
 from tests.exports.support import ExportClient
@@ -67,6 +67,17 @@ def test_worker_completes_a_queued_job(client, exports):
     wait_until(lambda: exports.poll_job(job_id).json()["state"] != "pending")
 
     assert "Willi Welder" in client.get(exports.poll_job(job_id).json()["url"]).text
+
+
+def test_job_is_retried_when_the_database_is_down_at_its_start(exports, monkeypatch):
+    job_id = exports.request_job().json()["id"]
+    outage = OperationalError(None, None, ConnectionRefusedError())
+    open_session = Mock(wraps=open_privileged_session, side_effect=[outage, *[DEFAULT] * 100])
+    monkeypatch.setattr(tasks, "open_privileged_session", open_session)
+
+    tasks.run_job.apply(args=[job_id])
+
+    assert get_stored_state(job_id) == "ready"
 
 
 def test_job_of_a_killed_worker_fails_and_leaves_no_file(exports, weld, worker):

@@ -9,6 +9,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, update
+from sqlalchemy.exc import OperationalError
 
 from trenchlog.database import get_current_time, open_privileged_session
 from trenchlog.exports.generation import write_export
@@ -19,13 +20,21 @@ from trenchlog.worker import celery_app
 
 PROGRESS_INTERVAL_S = 0.5
 STALL_TIMEOUT = timedelta(minutes=2)
+RETRY_DELAY_S = 3
+MAX_RETRY_COUNT = 40
 
 
 class JobEndedError(Exception):
     """The job is no longer pending, or its deadline has passed."""
 
 
-@celery_app.task(name="exports.run_job")
+# While PostgreSQL is down, the job can be neither run nor marked as failed.
+@celery_app.task(
+    name="exports.run_job",
+    autoretry_for=(OperationalError,),
+    default_retry_delay=RETRY_DELAY_S,
+    max_retries=MAX_RETRY_COUNT,
+)
 def run_job(job_id: str) -> None:
     try:
         job = update_pending_job(UUID(job_id))
