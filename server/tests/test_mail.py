@@ -1,3 +1,5 @@
+import pytest
+
 from trenchlog.mail.content import MailContent, build_message
 from trenchlog.translation import Language
 
@@ -19,3 +21,10 @@ def test_newline_in_the_subject_adds_no_header():
 
     assert message["Subject"] == "Site Bcc: other@example.com"
     assert message["Bcc"] is None
+
+
+@pytest.mark.parametrize("encoded_text", ["=0D=0ABcc:_other@example.com", "=FF"])
+def test_encoded_word_in_the_subject_is_not_decoded(encoded_text):
+    message = build_mail(f"Site =?utf-8?q?{encoded_text}?=")
+
+    assert message["Subject"] == f"Site = ?utf-8?q?{encoded_text}?="

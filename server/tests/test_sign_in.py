@@ -49,7 +49,10 @@ def test_email_as_typed_or_pasted_is_one_identity(client, mailbox, manager, temp
     assert response.json()["user"]["id"] == str(manager.id)
 
 
-@pytest.mark.parametrize("value", ["name", "a@b", "a@example.com\nBcc: b@example.com", "a b@c.de"])
+@pytest.mark.parametrize(
+    "value",
+    ["name", "a@b", "a@example.com\nBcc: b@example.com", "a b@c.de", "=?utf-8?q?b?=@example.com"],
+)
 def test_malformed_email_names_its_field(client, value):
     assert request_code(client, value).json()["fields"] == {"email": "invalid"}
 

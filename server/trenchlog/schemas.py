@@ -54,6 +54,9 @@ def normalize_email(value: str) -> str:
     address = validate_email(
         value, check_deliverability=False, allow_smtputf8=False, allow_display_name=True
     )
+    if "=?" in address.local_part:
+        # The To header would decode it as an encoded word (RFC 2047), to another recipient.
+        raise ValueError('the local part must not contain "=?"')
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

@@ -35,12 +35,17 @@ class MailContent:
     link: MailLink | None = None
 
 
+def clean_header_text(text: str) -> str:
+    """Join the lines, and separate "=?", which would start an encoded word (RFC 2047)."""
+    return " ".join(text.split()).replace("=?", "= ?")
+
+
 def build_message(recipient: str, content: MailContent) -> EmailMessage:
     settings = get_settings()
     message = EmailMessage()
     message["From"] = settings.smtp_sender
     message["To"] = recipient
-    message["Subject"] = " ".join(content.subject.split())
+    message["Subject"] = clean_header_text(content.subject)
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=settings.public_url.host)
     message["Auto-Submitted"] = "auto-generated"
