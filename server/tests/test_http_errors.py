@@ -30,8 +30,8 @@ def test_weld_cannot_be_deleted(client, manager):
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"{", b"\xff", b"[]", b"[" * 50_000, b'{"displayName": "\\ud800"}'],
-    ids=["empty", "truncated", "binary", "array", "nested", "surrogate"],
+    [b"", b"{", b"\xff", b"[]", b"[" * 50_000],
+    ids=["empty", "truncated", "binary", "array", "nested"],
 )
 def test_malformed_json_is_a_client_error(client, manager, content):
     response = client.put("/me", content=content, headers=manager.headers | JSON_HEADERS)

@@ -1,3 +1,4 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
@@ -153,6 +154,15 @@ def test_traceability_code_keeps_every_character_except_nul(client, project, wel
     put_weld(client, welder, build_weld_body(project, traceabilityCode="A\x1d=1+1\0<b>\n"))
 
     assert list_welds(client, welder, project)[0]["traceabilityCode"] == "A\x1d=1+1<b>\n"
+
+
+def test_half_of_a_surrogate_pair_is_replaced_instead_of_refusing_the_weld(client, project, welder):
+    content = json.dumps(build_weld_body(project, traceabilityCode="Lot \ud83d"))
+    headers = {**welder.headers, "Content-Type": "application/json"}
+
+    response = client.put(f"/welds/{uuid4()}", content=content, headers=headers)
+
+    assert response.json()["traceabilityCode"] == "Lot \N{REPLACEMENT CHARACTER}"
 
 
 @pytest.mark.parametrize(

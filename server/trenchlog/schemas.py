@@ -1,5 +1,6 @@
 """The base model and the field types that several packages share."""
 
+import re
 from datetime import UTC, datetime
 from typing import Annotated
 
@@ -19,6 +20,8 @@ MAX_NAME_LENGTH = 120
 MAX_TEXT_LENGTH = 2000
 MAX_EMAIL_LENGTH = 254
 
+SURROGATE = re.compile(r"[\ud800-\udfff]")
+
 
 class Schema(BaseModel):
     model_config = ConfigDict(
@@ -31,18 +34,20 @@ class Schema(BaseModel):
     )
 
 
-def remove_nul(value: object) -> object:
-    """PostgreSQL cannot store U+0000, and refusing a weld for it would strand the weld."""
-    return value.replace("\0", "") if isinstance(value, str) else value
+def make_storable(value: object) -> object:
+    """PostgreSQL cannot store U+0000 or a lone surrogate, and a refusal would strand a weld."""
+    if not isinstance(value, str):
+        return value
+    return SURROGATE.sub("\N{REPLACEMENT CHARACTER}", value.replace("\0", ""))
 
 
 def clean_text(value: object) -> object:
-    value = remove_nul(value)
+    value = make_storable(value)
     return value.strip() if isinstance(value, str) else value
 
 
 def clean_line(value: object) -> object:
-    value = remove_nul(value)
+    value = make_storable(value)
     return " ".join(value.split()) if isinstance(value, str) else value
 
 
@@ -60,7 +65,7 @@ def normalize_email(value: str) -> str:
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
-WithoutNul = BeforeValidator(remove_nul)
+Storable = BeforeValidator(make_storable)
 Trimmed = BeforeValidator(clean_text)
 SingleLine = BeforeValidator(clean_line)
 EmptyAsNone = AfterValidator(convert_empty_to_none)

@@ -9,11 +9,11 @@ from trenchlog.components.models import Component
 from trenchlog.database import RestrictedSession
 from trenchlog.pagination import decode_cursor, split_page
 from trenchlog.projects.access import require_member
-from trenchlog.schemas import WithoutNul
+from trenchlog.schemas import Storable
 from trenchlog.welds.filters import count_outcome, match_code
 from trenchlog.welds.models import OutcomeFilter, Weld
 
-BARCODE_KEY: TypeAdapter[str] = TypeAdapter(Annotated[str, WithoutNul])
+BARCODE_KEY: TypeAdapter[str] = TypeAdapter(Annotated[str, Storable])
 
 
 def select_matches(project_id: UUID, query: schemas.ComponentQuery) -> CTE:

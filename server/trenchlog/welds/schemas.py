@@ -8,7 +8,7 @@ from pydantic import Field, ValidationInfo, field_validator
 from trenchlog.components.models import ComponentType
 from trenchlog.pagination import Page, PageQuery
 from trenchlog.photos.schemas import Photo
-from trenchlog.schemas import EmptyAsNone, Schema, Text, Timestamp, Trimmed, WithoutNul
+from trenchlog.schemas import EmptyAsNone, Schema, Storable, Text, Timestamp, Trimmed
 from trenchlog.welds.models import Outcome, OutcomeFilter, WeldHistoryKind, WeldResult, WeldStatus
 
 MAX_UINT16 = 2**16 - 1
@@ -16,7 +16,7 @@ MAX_UINT32 = 2**32 - 1
 MAX_PHOTO_COUNT = 5
 MAX_TRACEABILITY_CODE_LENGTH = 200
 
-UnitSerial = Annotated[str, Field(min_length=1, max_length=32), WithoutNul]
+UnitSerial = Annotated[str, Field(min_length=1, max_length=32), Storable]
 DiameterMm = Annotated[int, Field(ge=1, le=9999)]
 SearchText = Annotated[
     str | None, Field(max_length=MAX_TRACEABILITY_CODE_LENGTH), Trimmed, EmptyAsNone
@@ -27,12 +27,12 @@ class WeldInput(Schema):
     """The captured values. The ranges admit everything that the Bluetooth profile can encode."""
 
     project_id: UUID
-    barcode: Annotated[str, Field(min_length=24, max_length=40), WithoutNul]
+    barcode: Annotated[str, Field(min_length=24, max_length=40), Storable]
     component_type: ComponentType
     diameter_mm: DiameterMm | None
-    manufacturer_code: Annotated[str | None, Field(max_length=16), WithoutNul]
+    manufacturer_code: Annotated[str | None, Field(max_length=16), Storable]
     traceability_code: Annotated[
-        str | None, Field(max_length=MAX_TRACEABILITY_CODE_LENGTH), WithoutNul
+        str | None, Field(max_length=MAX_TRACEABILITY_CODE_LENGTH), Storable
     ]
     unit_serial: UnitSerial
     unit_weld_no: int = Field(ge=0, le=MAX_UINT32)
@@ -44,7 +44,7 @@ class WeldInput(Schema):
     ambient_temp_c: float | None = Field(ge=-3276.8, le=3276.7)
     cooling_time_s: int | None = Field(ge=0, le=MAX_UINT16)
     result: WeldResult
-    error_code: Annotated[str | None, Field(max_length=16), WithoutNul]
+    error_code: Annotated[str | None, Field(max_length=16), Storable]
     checklist_done: bool = Field(description="Must be true.", examples=[True])
     is_record_selected: bool
     lat: float | None = Field(ge=-90, le=90)
