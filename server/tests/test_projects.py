@@ -65,10 +65,19 @@ def test_id_of_another_users_project_conflicts(client, project, outsider):
         ({"notes": "x" * 2001}, {"notes": "too_long"}),
         ({"startDate": "2026-02-30"}, {"startDate": "invalid"}),
         ({"timeZone": "Mars/Olympus"}, {"timeZone": "invalid"}),
+        ({"timeZone": "localtime"}, {"timeZone": "invalid"}),
     ],
 )
 def test_invalid_value_names_its_field(client, manager, values, expected_fields):
     assert post_project(client, manager, **values).json()["fields"] == expected_fields
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "expected"),
+    [("GMT+01:00", "Etc/GMT-1"), ("GMT-0500", "Etc/GMT+5"), ("GMT+00:00", "Etc/GMT+0")],
+)
+def test_fixed_offset_of_a_phone_becomes_an_iana_name(client, manager, time_zone, expected):
+    assert post_project(client, manager, timeZone=time_zone).json()["timeZone"] == expected
 
 
 def test_manager_edits_the_project(client, project, manager, viewer):

@@ -2,7 +2,7 @@ from datetime import datetime
 
 import pytest
 
-from tests.factories import create_weld
+from tests.factories import create_project, create_weld
 from trenchlog.statistics import service
 
 HALF_PAST_MIDNIGHT = datetime.fromisoformat("2026-07-01T00:30:00+02:00")
@@ -17,10 +17,12 @@ def get_groups(groups):
     return [(group["key"], group["weldCount"], group["failedCount"]) for group in groups]
 
 
-def test_weld_at_half_past_midnight_counts_for_the_local_day(get_report, project, welder):
-    create_weld(project, welder, started_at=HALF_PAST_MIDNIGHT)
+@pytest.mark.parametrize("time_zone", ["Europe/Berlin", "CET"])
+def test_weld_at_half_past_midnight_counts_for_the_local_day(client, manager, time_zone):
+    project = create_project(manager, time_zone=time_zone)
+    create_weld(project, manager, started_at=HALF_PAST_MIDNIGHT)
 
-    days = get_report("statistics")["days"]
+    days = client.get(f"/projects/{project.id}/statistics", headers=manager.headers).json()["days"]
 
     assert days == [{"date": "2026-07-01", "okCount": 1, "failedCount": 0}]
 

@@ -1,3 +1,4 @@
+import re
 from datetime import date, datetime
 from functools import cache
 from typing import Annotated
@@ -12,13 +13,20 @@ from trenchlog.schemas import EmptyAsNone, Name, OptionalName, OptionalText, Sch
 
 MAX_ADDRESS_LENGTH = 300
 
+# What a phone with a fixed offset reports: GMT+01:00 on Android and GMT+0100 on iOS.
+WHOLE_HOUR_OFFSET = re.compile(r"GMT([+-]\d\d):?00")
+
 
 @cache
 def list_time_zones() -> set[str]:
-    return available_timezones()
+    # These two files of the time zone database name no zone that a phone knows.
+    return available_timezones() - {"Factory", "localtime"}
 
 
-def validate_time_zone(name: str) -> str:
+def normalize_time_zone(name: str) -> str:
+    if offset := WHOLE_HOUR_OFFSET.fullmatch(name):
+        # IANA's names for fixed offsets have the opposite sign.
+        name = f"Etc/GMT{-int(offset[1]):+}"
     if name not in list_time_zones():
         raise ValueError("timeZone must be an IANA time zone name")
     return name
@@ -34,7 +42,7 @@ class ProjectInput(Schema):
 
 class ProjectCreate(ProjectInput):
     id: UUID = Field(description="Generated on the device, which makes a retry idempotent.")
-    time_zone: Annotated[str, AfterValidator(validate_time_zone)] = Field(
+    time_zone: Annotated[str, AfterValidator(normalize_time_zone)] = Field(
         examples=["Europe/Berlin"]
     )
 

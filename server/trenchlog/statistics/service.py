@@ -15,6 +15,7 @@ from sqlalchemy import (
     func,
     literal,
     select,
+    true,
     union_all,
 )
 
@@ -64,7 +65,9 @@ SELECT_GROUPS = union_all(
 def count_by_day(
     session: RestrictedSession, time_zone: str, *conditions: ColumnElement[bool]
 ) -> list[DayCount]:
-    day = cast(func.timezone(time_zone, Weld.started_at), Date).label("date")
+    # AT TIME ZONE would read a name such as CET as an abbreviation, without summer time.
+    session.execute(select(func.set_config("TimeZone", time_zone, true())))
+    day = cast(Weld.started_at, Date).label("date")
     rows = session.execute(select(day, OK_COUNT, FAILED_COUNT).where(*conditions).group_by(day))
     counts = [DayCount.model_validate(row._asdict()) for row in rows]
     return sorted(counts, key=lambda count: count.date)
