@@ -94,7 +94,7 @@ def test_forwarded_header_of_an_untrusted_peer_is_ignored(second_api, exhausted_
     assert request_code(second_api, forwarded_for=exhausted_address).status_code == 204
 
 
-def test_log_holds_no_code_token_link_or_email(tmp_path, mailbox, project, welder):
+def test_log_holds_no_code_token_url_or_email(tmp_path, mailbox, project, welder):
     with run_api_process(tmp_path) as api:
         request_code(api, welder.email)
         code = mailbox.get_last_code()
@@ -110,7 +110,14 @@ def test_log_holds_no_code_token_link_or_email(tmp_path, mailbox, project, welde
     assert "GET /photos/original 200" in log
     assert code not in log.split()
     link_token = photo["url"].partition("token=")[2]
-    for secret in (welder.email, welder.access_token, welder.refresh_token, link_token):
+    socket_path = f"/projects/{project.id}/live"
+    for secret in (
+        welder.email,
+        welder.access_token,
+        welder.refresh_token,
+        link_token,
+        socket_path,
+    ):
         assert secret not in log
 
 

@@ -1,5 +1,4 @@
 import asyncio
-import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -20,7 +19,12 @@ from trenchlog.exports.router import router as exports_router
 from trenchlog.live.hub import LiveHub
 from trenchlog.live.router import router as live_router
 from trenchlog.live.schemas import LiveAuthentication, LiveEvent
-from trenchlog.middleware import AccessLogMiddleware, BodyLimitErrorMiddleware, NoStoreMiddleware
+from trenchlog.middleware import (
+    AccessLogMiddleware,
+    BodyLimitErrorMiddleware,
+    NoStoreMiddleware,
+    disable_uvicorn_request_log,
+)
 from trenchlog.photos.router import router as photos_router
 from trenchlog.projects.router import router as projects_router
 from trenchlog.statistics.router import router as statistics_router
@@ -72,8 +76,7 @@ class Api(FastAPI):
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings = get_settings()
     storage.create_directory(settings.storage_directory)
-    # uvicorn's access log prints whole URLs; AccessLogMiddleware replaces it.
-    logging.getLogger("uvicorn.access").disabled = True
+    disable_uvicorn_request_log()
     app.state.database_semaphore = asyncio.Semaphore(settings.database_pool_size)
     app.state.live_hub = LiveHub()
     yield

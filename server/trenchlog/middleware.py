@@ -9,6 +9,16 @@ from trenchlog.errors import ApiError, ErrorCode
 access_logger = logging.getLogger("trenchlog.access")
 
 
+def is_not_socket_request(record: logging.LogRecord) -> bool:
+    return '"WebSocket ' not in str(record.msg)
+
+
+def disable_uvicorn_request_log() -> None:
+    """uvicorn logs the client's address and the whole URL, for sockets in its error log."""
+    logging.getLogger("uvicorn.access").disabled = True
+    logging.getLogger("uvicorn.error").addFilter(is_not_socket_request)
+
+
 class AccessLogMiddleware:
     """Logs the route template instead of the URL, which can hold a token or a signed link."""
 
