@@ -22,6 +22,13 @@ from trenchlog.welds.schemas import WeldInput
 
 COUPLER_BARCODE = "950107321103408521803377"
 ELBOW_BARCODE = "920706310633403104065539"
+PROJECT_INPUT = {
+    "name": "Bypass Road North",
+    "siteAddress": "Łąkowa 1",
+    "clientName": "Main <North> & Co",
+    "startDate": "2026-07-01",
+    "notes": "Line 1\nLine 2",
+}
 
 unit_weld_numbers = count(1)
 

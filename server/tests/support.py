@@ -1,14 +1,19 @@
 import re
 import secrets
 import socket
+import time
 from contextlib import contextmanager
 from email import message_from_bytes, policy
 from ipaddress import IPv4Address
 from uuid import uuid4
 
+from sqlalchemy import text
 from starlette.websockets import WebSocketDisconnect
 
 from tests.factories import build_jpeg
+
+WAIT_TIMEOUT_S = 90
+POLL_INTERVAL_S = 0.05
 
 
 class Mailbox:
@@ -26,6 +31,23 @@ class Mailbox:
 
     def get_last_code(self):
         return re.search(r"\b\d{6}\b", self.get_last_body())[0]
+
+
+def wait_until(is_satisfied):
+    deadline = time.monotonic() + WAIT_TIMEOUT_S
+    while not is_satisfied():
+        assert time.monotonic() < deadline, f"The condition is false after {WAIT_TIMEOUT_S} s."
+        time.sleep(POLL_INTERVAL_S)
+
+
+def is_blocking(session):
+    """Return whether another transaction waits for a lock that `session` holds."""
+    statement = text("""
+        SELECT EXISTS (
+            SELECT FROM pg_locks
+            WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))
+        )""")
+    return session.scalar(statement)
 
 
 def find_free_port():

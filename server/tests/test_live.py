@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests import factories
-from tests.factories import build_weld_body
+from tests.factories import PROJECT_INPUT, build_weld_body
 from tests.support import connect_socket, post_photo, put_weld, receive_close_code
 from trenchlog.config import get_settings
 from trenchlog.live import hub, router
@@ -44,9 +44,7 @@ def test_invalidation_is_delivered(client, socket, project, manager):
 
 
 def test_project_edit_is_delivered(client, socket, project, manager):
-    body = dict.fromkeys(["siteAddress", "clientName", "startDate", "notes"]) | {"name": "New"}
-
-    client.put(f"/projects/{project.id}", json=body, headers=manager.headers)
+    client.put(f"/projects/{project.id}", json=PROJECT_INPUT, headers=manager.headers)
 
     assert socket.receive_json() == {"type": "project"}
 

@@ -4,15 +4,8 @@ from uuid import uuid4
 import pytest
 
 from tests import factories
+from tests.factories import PROJECT_INPUT
 from tests.support import get_error, list_pages
-
-PROJECT_INPUT = {
-    "name": "Bypass Road North",
-    "siteAddress": "Łąkowa 1",
-    "clientName": "Main <North> & Co",
-    "startDate": "2026-07-01",
-    "notes": "Line 1\nLine 2",
-}
 
 
 def post_project(client, account, **overrides):

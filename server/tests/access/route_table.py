@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from tests import factories
 from tests.access.scenario import CALLERS
+from tests.factories import PROJECT_INPUT
 from trenchlog.auth.codes import issue_code
 from trenchlog.database import get_current_time
 from trenchlog.exports.service import DOWNLOAD_PATH
@@ -53,10 +54,6 @@ MANAGER_WRITE = Rule(
     (READ_ONLY, NO_ROLE, NO_ROLE, NO_MEMBER, NO_TOKEN),
 )
 
-PROJECT_BODY = {"name": "Mill Lane"} | dict.fromkeys(
-    ["siteAddress", "clientName", "startDate", "notes"]
-)
-
 
 def send_json(**body):
     return lambda _: {"json": body}
@@ -76,7 +73,7 @@ def build_refresh_token(scenario):
 
 
 def build_new_project(_):
-    return {"json": PROJECT_BODY | {"id": str(uuid4()), "timeZone": "Europe/Berlin"}}
+    return {"json": PROJECT_INPUT | {"id": str(uuid4()), "timeZone": "Europe/Berlin"}}
 
 
 def build_new_weld(scenario):
@@ -142,7 +139,7 @@ ROUTE_TABLE = [
     ("GET /projects", SIGNED_IN, None),
     ("POST /projects", SIGNED_IN, build_new_project),
     ("GET /projects/{projectId}", MEMBER, None),
-    ("PUT /projects/{projectId}", MANAGER_WRITE, send_json(**PROJECT_BODY)),
+    ("PUT /projects/{projectId}", MANAGER_WRITE, send_json(**PROJECT_INPUT)),
     ("GET /projects/{projectId}/completion-check", MANAGER, None),
     ("POST /projects/{projectId}/completion", MANAGER_WRITE, None),
     ("DELETE /projects/{projectId}/completion", MANAGER, None),

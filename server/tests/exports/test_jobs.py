@@ -2,10 +2,8 @@ import os
 import subprocess
 import sys
 import tempfile
-import time
 from datetime import timedelta
 from unittest.mock import DEFAULT, Mock
-from uuid import uuid4
 
 import pytest
 from celery import Celery
@@ -15,14 +13,12 @@ from sqlalchemy.exc import NoResultFound, OperationalError
 
 from tests import factories
 from tests.exports.support import ExportClient
-from tests.support import find_free_port, get_error
+from tests.support import get_error, put_weld, wait_until
 from trenchlog import storage
 from trenchlog.database import get_current_time, open_privileged_session
 from trenchlog.exports import service, tasks
 from trenchlog.exports.models import ExportJob
 from trenchlog.worker import BEAT_SCHEDULE, celery_app
-
-WORKER_TIMEOUT_S = 90
 
 
 @pytest.fixture(autouse=True)
@@ -38,13 +34,6 @@ def worker(queue_name):
     with subprocess.Popen([*command, *options]) as process:
         yield process
         process.kill()
-
-
-def wait_until(is_satisfied):
-    deadline = time.monotonic() + WORKER_TIMEOUT_S
-    while not is_satisfied():
-        assert time.monotonic() < deadline, f"The condition is false after {WORKER_TIMEOUT_S} s."
-        time.sleep(0.05)
 
 
 def update_job(job_id, **values):
@@ -169,16 +158,14 @@ def test_failed_workbook_leaves_no_temporary_file(exports, monkeypatch, tmp_path
 
 
 def test_unreachable_broker_refuses_the_export_but_not_a_weld(
-    client, exports, project, welder, monkeypatch
+    client, exports, project, welder, refusing_port, monkeypatch
 ):
-    offline_app = Celery(broker=f"redis://127.0.0.1:{find_free_port()}", set_as_current=False)
+    offline_app = Celery(broker=f"redis://127.0.0.1:{refusing_port}", set_as_current=False)
     offline_app.conf.broker_transport_options = celery_app.conf.broker_transport_options
     monkeypatch.setattr(service, "celery_app", offline_app)
 
     export_response = exports.request_job()
-    weld_response = client.put(
-        f"/welds/{uuid4()}", json=factories.build_weld_body(project), headers=welder.headers
-    )
+    weld_response = put_weld(client, welder, factories.build_weld_body(project))
 
     assert get_error(export_response) == (503, "service_unavailable")
     assert weld_response.status_code == 200

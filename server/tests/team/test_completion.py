@@ -1,8 +1,13 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from tests import factories
-from tests.factories import build_weld_body
-from tests.support import connect_socket, put_weld
+from tests.factories import PROJECT_INPUT, build_weld_body
+from tests.support import connect_socket, get_error, is_blocking, put_weld, wait_until
+from trenchlog.database import open_user_session
+from trenchlog.projects.access import lock_team
+from trenchlog.projects.models import ProjectStatus
 from trenchlog.team import completion
 
 
@@ -43,6 +48,30 @@ def test_status_change_reaches_an_open_socket(client, project, manager, welder, 
         client.request(method, f"/projects/{project.id}/completion", headers=manager.headers)
 
         assert socket.receive_json() == {"type": "project"}
+
+
+@pytest.mark.parametrize(
+    ("method", "template", "body"),
+    [
+        ("PUT", "/projects/{weld.project_id}", PROJECT_INPUT),
+        ("POST", "/welds/{weld.id}/notes", {"text": "Checked"}),
+        ("POST", "/welds/{weld.id}/invalidation", {"reason": "Wet pipe"}),
+    ],
+    ids=["edit", "note", "invalidation"],
+)
+def test_write_that_overlaps_the_completion_is_refused(
+    client, project, manager, method, template, body
+):
+    path = template.format(weld=factories.create_weld(project, manager))
+
+    with ThreadPoolExecutor(1) as pool, open_user_session(manager.id) as session:
+        lock_team(session, project.id)
+        completion.set_project_status(session, project.id, ProjectStatus.COMPLETED)
+        response = pool.submit(client.request, method, path, json=body, headers=manager.headers)
+        wait_until(lambda: response.done() or is_blocking(session))
+        session.commit()
+
+    assert get_error(response.result()) == (409, "project_completed")
 
 
 def test_check_lists_only_welds_with_missing_photos(client, project, manager, welder):

@@ -6,7 +6,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
 from tests import factories
-from tests.support import connect_socket, get_error, receive_close_code
+from tests.support import connect_socket, get_error, is_blocking, receive_close_code, wait_until
 from tests.team.support import change_role, get_roles, remove_member
 from trenchlog.database import get_current_time, open_user_session
 from trenchlog.projects.models import Role
@@ -114,18 +114,15 @@ def test_concurrent_requests_leave_one_manager(client, manager, change):
 def test_overlapping_transactions_leave_one_manager(project, manager):
     second = factories.create_member(project, Role.MANAGER)
     parameters = {"project_id": project.id}
-    is_blocking = text("SELECT pg_backend_pid() = ANY (pg_blocking_pids(:process_id))")
 
     with (
         open_user_session(second.id) as second_session,
         ThreadPoolExecutor(1) as pool,
         open_user_session(manager.id) as first_session,
     ):
-        process_id = second_session.scalar(text("SELECT pg_backend_pid()"))
         first_session.execute(LEAVE_PROJECT, parameters)
         second_statement = pool.submit(second_session.execute, LEAVE_PROJECT, parameters)
-        while not first_session.scalar(is_blocking, {"process_id": process_id}):
-            assert not second_statement.done()
+        wait_until(lambda: second_statement.done() or is_blocking(first_session))
         first_session.commit()
 
         with pytest.raises(IntegrityError, match="needs a manager"):

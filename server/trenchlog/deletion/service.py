@@ -13,10 +13,10 @@ from trenchlog.deletion.models import DeletionRequest
 from trenchlog.errors import ApiError, ErrorCode
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import TeamEvent
+from trenchlog.projects.access import lock_team
 from trenchlog.projects.models import Membership, Project, Role
 from trenchlog.projects.schemas import Member
 from trenchlog.projects.service import SELECT_MEMBERS
-from trenchlog.team.locking import lock_team
 from trenchlog.users.models import User
 
 

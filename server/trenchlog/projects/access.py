@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.orm import Session
 
 from trenchlog.database import RestrictedSession
 from trenchlog.errors import ApiError, ErrorCode
@@ -50,3 +51,17 @@ def require_weld_permission(access: ProjectAccess) -> None:
     if access.role is Role.VIEWER:
         raise ApiError(ErrorCode.ROLE_NOT_ALLOWED)
     require_active(access)
+
+
+def lock_team(session: Session, project_id: UUID) -> None:
+    """Serialize the changes to a project's status and team until the transaction ends.
+
+    Call it before the role check, so that the check sees the preceding change.
+    """
+    session.execute(select(func.lock_team(project_id)))
+
+
+def authorize_manager_write(session: RestrictedSession, project_id: UUID) -> None:
+    """Require a manager of an active project, and keep both true until the transaction ends."""
+    lock_team(session, project_id)
+    require_active(require_manager(session, project_id))

@@ -10,7 +10,7 @@ from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import ProjectEvent
 from trenchlog.pagination import TIME_AND_ID, PageQuery, decode_cursor, split_page
 from trenchlog.projects import schemas
-from trenchlog.projects.access import require_active, require_manager, require_member
+from trenchlog.projects.access import authorize_manager_write, require_member
 from trenchlog.projects.models import Membership, Project, Role
 from trenchlog.rate_limits import RateLimit
 from trenchlog.users.models import User
@@ -93,13 +93,9 @@ def create_project(session: RestrictedSession, body: schemas.ProjectCreate) -> s
 def update_project(
     session: RestrictedSession, project_id: UUID, body: schemas.ProjectInput
 ) -> schemas.Project:
-    require_active(require_manager(session, project_id))
+    authorize_manager_write(session, project_id)
     values = body.model_dump(by_alias=False, include=set(schemas.ProjectInput.model_fields))
-    updated_id = session.scalar(
-        update(Project).filter_by(id=project_id).values(values).returning(Project.id)
-    )
-    if updated_id is None:
-        raise ApiError(ErrorCode.ROLE_NOT_ALLOWED)
+    session.execute(update(Project).filter_by(id=project_id).values(values))
     project = get_project(session, project_id)
     session.commit()
     publish_event(project_id, ProjectEvent())

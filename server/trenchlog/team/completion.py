@@ -7,10 +7,13 @@ from trenchlog.database import RestrictedSession, get_current_time
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import ProjectEvent
 from trenchlog.projects import schemas
-from trenchlog.projects.access import require_active, require_manager
+from trenchlog.projects.access import (
+    authorize_manager_write,
+    lock_team,
+    require_manager,
+)
 from trenchlog.projects.models import Project, ProjectStatus
 from trenchlog.projects.service import get_project
-from trenchlog.team.locking import lock_team
 from trenchlog.team.schemas import CompletionCheck, IncompleteWeld
 from trenchlog.users.models import User
 from trenchlog.welds.models import Weld
@@ -62,8 +65,7 @@ def commit_status_change(session: RestrictedSession, project_id: UUID) -> schema
 
 
 def complete_project(session: RestrictedSession, project_id: UUID) -> schemas.Project:
-    lock_team(session, project_id)
-    require_active(require_manager(session, project_id))
+    authorize_manager_write(session, project_id)
     set_project_status(session, project_id, ProjectStatus.COMPLETED)
     return commit_status_change(session, project_id)
 

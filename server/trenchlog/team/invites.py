@@ -13,12 +13,14 @@ from trenchlog.live.schemas import TeamEvent
 from trenchlog.mail.content import MailContent
 from trenchlog.mail.smtp import send_mail
 from trenchlog.pagination import TIME_AND_ID, PageQuery, decode_cursor, split_page
-from trenchlog.projects.access import require_active, require_manager
+from trenchlog.projects.access import (
+    authorize_manager_write,
+    require_manager,
+)
 from trenchlog.projects.models import Membership, Project
 from trenchlog.rate_limits import RateLimit
 from trenchlog.team import schemas
 from trenchlog.team.invite_content import build_invite_mail
-from trenchlog.team.locking import lock_team
 from trenchlog.team.models import Invite, InviteStatus
 from trenchlog.team.tokens import INVITE_LIFETIME, generate_invite_token, hash_invite_token
 from trenchlog.translation import Language
@@ -43,7 +45,7 @@ def list_invites(
 
 
 def require_invitable(session: RestrictedSession, project_id: UUID, email: str) -> None:
-    require_active(require_manager(session, project_id))
+    authorize_manager_write(session, project_id)
     member_id = session.scalar(
         select(User.id)
         .join(Membership)
@@ -69,7 +71,6 @@ def save_invite(
     claims: TokenClaims, project_id: UUID, body: schemas.InviteInput, token: str
 ) -> schemas.Invite:
     with open_user_session(claims.user_id, claims.auth_session_id) as session:
-        lock_team(session, project_id)
         require_invitable(session, project_id, body.email)
         key = {"project_id": project_id, "email": body.email, "stored_status": InviteStatus.PENDING}
         invite = session.scalar(select(Invite).filter_by(**key)) or Invite(**key)
@@ -97,8 +98,7 @@ async def send_invite(
 
 
 def revoke_invite(session: RestrictedSession, project_id: UUID, invite_id: UUID) -> None:
-    lock_team(session, project_id)
-    require_active(require_manager(session, project_id))
+    authorize_manager_write(session, project_id)
     invite = session.scalar(select(Invite).filter_by(id=invite_id, project_id=project_id))
     if invite is None:
         raise ApiError(ErrorCode.NOT_FOUND)

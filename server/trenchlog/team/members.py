@@ -7,9 +7,14 @@ from trenchlog.database import RestrictedSession
 from trenchlog.errors import ApiError, ErrorCode
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import TeamEvent
-from trenchlog.projects.access import require_active, require_manager, require_member
+from trenchlog.projects.access import (
+    authorize_manager_write,
+    lock_team,
+    require_active,
+    require_manager,
+    require_member,
+)
 from trenchlog.projects.models import Membership, Role
-from trenchlog.team.locking import lock_team
 
 
 def get_membership(session: RestrictedSession, project_id: UUID, user_id: UUID) -> Membership:
@@ -31,8 +36,7 @@ def commit_membership_change(session: RestrictedSession, project_id: UUID) -> No
 
 
 def change_role(session: RestrictedSession, project_id: UUID, user_id: UUID, role: Role) -> None:
-    lock_team(session, project_id)
-    require_active(require_manager(session, project_id))
+    authorize_manager_write(session, project_id)
     get_membership(session, project_id, user_id).role = role
     commit_membership_change(session, project_id)
 

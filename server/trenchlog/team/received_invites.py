@@ -14,9 +14,9 @@ from trenchlog.errors import ApiError, ErrorCode
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import TeamEvent
 from trenchlog.pagination import TIME_AND_ID, PageQuery, decode_cursor, split_page
+from trenchlog.projects.access import lock_team
 from trenchlog.projects.models import Membership, Project, ProjectStatus, Role
 from trenchlog.team import schemas
-from trenchlog.team.locking import lock_team
 from trenchlog.team.models import Invite, InviteStatus
 from trenchlog.team.tokens import hash_invite_token
 from trenchlog.users.models import User

@@ -2,13 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from trenchlog.database import RestrictedSession
 from trenchlog.errors import ApiError, ErrorCode
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import WeldEvent
-from trenchlog.projects.access import require_active, require_manager
+from trenchlog.projects.access import authorize_manager_write
 from trenchlog.rate_limits import RateLimit
 from trenchlog.welds.models import Weld, WeldHistoryEntry, WeldHistoryKind, WeldStatus
 from trenchlog.welds.queries import build_weld_detail, get_weld
@@ -18,12 +16,9 @@ REVIEWS_PER_USER = RateLimit("reviews-per-user", "120 per minute")
 
 
 def lock_weld_for_review(session: RestrictedSession, weld_id: UUID) -> Weld:
-    require_active(require_manager(session, get_weld(session, weld_id).project_id))
+    authorize_manager_write(session, get_weld(session, weld_id).project_id)
     REVIEWS_PER_USER.consume(session.user_id)
-    weld = session.scalar(select(Weld).filter_by(id=weld_id).with_for_update(key_share=True))
-    if weld is None:
-        raise ApiError(ErrorCode.ROLE_NOT_ALLOWED)
-    return weld
+    return session.get_one(Weld, weld_id)
 
 
 def add_history_entry(
