@@ -3,11 +3,13 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from datetime import datetime
-from typing import Generic, TypeVar
+from typing import Generic, TypeVar, TypeVarTuple
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import Select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
 
 from trenchlog.errors import build_field_error
 from trenchlog.schemas import Schema, Timestamp
@@ -17,6 +19,7 @@ MAX_PAGE_SIZE = 200
 
 ItemT = TypeVar("ItemT")
 KeyT = TypeVar("KeyT")
+ColumnsT = TypeVarTuple("ColumnsT")
 
 TIME_AND_ID: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
 
@@ -36,6 +39,21 @@ def decode_cursor(cursor: str, key_type: TypeAdapter[KeyT]) -> KeyT:
         return key_type.validate_json(urlsafe_b64decode(cursor))
     except ValueError:
         raise build_field_error("cursor") from None
+
+
+def select_page(
+    statement: Select[*ColumnsT],
+    sort_key: tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]],
+    query: PageQuery,
+    *,
+    is_newest_first: bool = False,
+) -> Select[*ColumnsT]:
+    """Select the rows after the cursor, with one more than the limit for `split_page`."""
+    if query.cursor:
+        key, last_key = tuple_(*sort_key), decode_cursor(query.cursor, TIME_AND_ID)
+        statement = statement.where(key < last_key if is_newest_first else key > last_key)
+    order = (column.desc() if is_newest_first else column.asc() for column in sort_key)
+    return statement.order_by(*order).limit(query.limit + 1)
 
 
 def split_page(

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, tuple_, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import DataError
 
@@ -8,7 +8,7 @@ from trenchlog.database import RestrictedSession
 from trenchlog.errors import ApiError, ErrorCode, build_field_error
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import ProjectEvent
-from trenchlog.pagination import TIME_AND_ID, PageQuery, decode_cursor, split_page
+from trenchlog.pagination import PageQuery, select_page, split_page
 from trenchlog.projects import schemas
 from trenchlog.projects.access import authorize_manager_write, require_member
 from trenchlog.projects.models import Membership, Project, Role
@@ -42,11 +42,9 @@ SELECT_MEMBERS = select(
 
 
 def list_projects(session: RestrictedSession, query: PageQuery) -> schemas.ProjectPage:
-    statement = SELECT_PROJECTS.order_by(Project.created_at.desc(), Project.id.desc())
-    if query.cursor:
-        last_key = decode_cursor(query.cursor, TIME_AND_ID)
-        statement = statement.where(tuple_(Project.created_at, Project.id) < last_key)
-    rows = session.execute(statement.limit(query.limit + 1), {"user_id": session.user_id})
+    sort_key = (Project.created_at, Project.id)
+    statement = select_page(SELECT_PROJECTS, sort_key, query, is_newest_first=True)
+    rows = session.execute(statement, {"user_id": session.user_id})
     projects = [schemas.Project.model_validate(row) for row in rows]
     items, next_cursor = split_page(projects, query.limit, lambda item: (item.created_at, item.id))
     return schemas.ProjectPage(items=items, next_cursor=next_cursor)
@@ -106,11 +104,8 @@ def list_members(
     session: RestrictedSession, project_id: UUID, query: PageQuery
 ) -> schemas.MemberPage:
     require_member(session, project_id)
-    sort_key = (Membership.added_at, Membership.user_id)
-    statement = SELECT_MEMBERS.where(Membership.project_id == project_id).order_by(*sort_key)
-    if query.cursor:
-        statement = statement.where(tuple_(*sort_key) > decode_cursor(query.cursor, TIME_AND_ID))
-    rows = session.execute(statement.limit(query.limit + 1))
+    statement = SELECT_MEMBERS.where(Membership.project_id == project_id)
+    rows = session.execute(select_page(statement, (Membership.added_at, Membership.user_id), query))
     members = [schemas.Member.model_validate(row) for row in rows]
     items, next_cursor = split_page(
         members, query.limit, lambda item: (item.added_at, item.user_id)

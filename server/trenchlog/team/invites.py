@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 
 from trenchlog.auth.tokens import TokenClaims
 from trenchlog.database import RestrictedSession, get_current_time, open_user_session
@@ -12,7 +12,7 @@ from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import TeamEvent
 from trenchlog.mail.content import MailContent
 from trenchlog.mail.smtp import send_mail
-from trenchlog.pagination import TIME_AND_ID, PageQuery, decode_cursor, split_page
+from trenchlog.pagination import PageQuery, select_page, split_page
 from trenchlog.projects.access import (
     authorize_manager_write,
     require_manager,
@@ -34,11 +34,8 @@ def list_invites(
     session: RestrictedSession, project_id: UUID, query: PageQuery
 ) -> schemas.InvitePage:
     require_manager(session, project_id)
-    sort_key = (Invite.created_at, Invite.id)
     statement = select(Invite).filter_by(project_id=project_id, stored_status=InviteStatus.PENDING)
-    if query.cursor:
-        statement = statement.where(tuple_(*sort_key) > decode_cursor(query.cursor, TIME_AND_ID))
-    rows = session.scalars(statement.order_by(*sort_key).limit(query.limit + 1))
+    rows = session.scalars(select_page(statement, (Invite.created_at, Invite.id), query))
     invites = [schemas.Invite.model_validate(row) for row in rows]
     items, next_cursor = split_page(invites, query.limit, lambda item: (item.created_at, item.id))
     return schemas.InvitePage(items=items, next_cursor=next_cursor)

@@ -6,14 +6,14 @@ compares the invite's email with that of the signed-in user.
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, tuple_
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
 from trenchlog.database import get_current_time
 from trenchlog.errors import ApiError, ErrorCode
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import TeamEvent
-from trenchlog.pagination import TIME_AND_ID, PageQuery, decode_cursor, split_page
+from trenchlog.pagination import PageQuery, select_page, split_page
 from trenchlog.projects.access import lock_team
 from trenchlog.projects.models import Membership, Project, ProjectStatus, Role
 from trenchlog.team import schemas
@@ -64,11 +64,8 @@ def has_pending_invite(session: Session, email: str) -> bool:
 def list_received_invites(
     session: Session, user_id: UUID, query: PageQuery
 ) -> schemas.ReceivedInvitePage:
-    sort_key = (Invite.created_at, Invite.id)
     statement = SELECT_INVITES.where(build_acceptable_filter(session.get_one(User, user_id).email))
-    if query.cursor:
-        statement = statement.where(tuple_(*sort_key) > decode_cursor(query.cursor, TIME_AND_ID))
-    rows = session.execute(statement.order_by(*sort_key).limit(query.limit + 1))
+    rows = session.execute(select_page(statement, (Invite.created_at, Invite.id), query))
     invites = [build_received_invite(*row) for row in rows]
     items, next_cursor = split_page(invites, query.limit, lambda item: (item.created_at, item.id))
     return schemas.ReceivedInvitePage(items=items, next_cursor=next_cursor)

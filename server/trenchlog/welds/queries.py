@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select, tuple_
+from sqlalchemy import ColumnElement, bindparam, select
 
 from trenchlog.database import RestrictedSession
 from trenchlog.errors import ApiError, ErrorCode
-from trenchlog.pagination import TIME_AND_ID, decode_cursor, split_page
+from trenchlog.pagination import select_page, split_page
 from trenchlog.photos.queries import list_photos
 from trenchlog.projects.access import require_member
 from trenchlog.users.models import User
@@ -58,11 +58,6 @@ def build_conditions(query: schemas.WeldQuery) -> list[ColumnElement[bool]]:
         conditions.append(Weld.lat.is_not(None) if query.has_position else Weld.lat.is_(None))
     if query.traceability_code:
         conditions.append(match_code(Weld.traceability_code, query.traceability_code))
-    if query.cursor:
-        sort_key = tuple_(Weld.started_at, Weld.id)
-        last_key = decode_cursor(query.cursor, TIME_AND_ID)
-        is_newest_first = query.order is schemas.WeldOrder.NEWEST
-        conditions.append(sort_key < last_key if is_newest_first else sort_key > last_key)
     return conditions
 
 
@@ -71,11 +66,10 @@ def list_welds(
 ) -> schemas.WeldPage:
     require_member(session, project_id)
     statement = SELECT_WELDS.where(Weld.project_id == project_id, *build_conditions(query))
-    if query.order is schemas.WeldOrder.NEWEST:
-        statement = statement.order_by(Weld.started_at.desc(), Weld.id.desc())
-    else:
-        statement = statement.order_by(Weld.started_at, Weld.id)
-    rows = session.connection().execute(statement.limit(query.limit + 1))
+    is_newest_first = query.order is schemas.WeldOrder.NEWEST
+    rows = session.connection().execute(
+        select_page(statement, (Weld.started_at, Weld.id), query, is_newest_first=is_newest_first)
+    )
     welds = [schemas.Weld.model_validate(row._asdict()) for row in rows]
     items, next_cursor = split_page(welds, query.limit, lambda item: (item.started_at, item.id))
     return schemas.WeldPage(items=items, next_cursor=next_cursor)
