@@ -3,17 +3,13 @@
 import os
 import subprocess
 import sys
-import time
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
 import httpx2
 
-from tests.support import find_free_port
-
-STARTUP_TIMEOUT_S = 60
-POLL_INTERVAL_S = 0.1
+from tests.support import find_free_port, wait_until
 
 
 @dataclass(frozen=True)
@@ -23,16 +19,12 @@ class ApiProcess:
     log_path: Path
 
 
-def wait_until_serving(process, http, log_path):
-    deadline = time.monotonic() + STARTUP_TIMEOUT_S
-    while process.poll() is None and time.monotonic() < deadline:
-        try:
-            http.get("/health")
-        except httpx2.ConnectError:
-            time.sleep(POLL_INTERVAL_S)
-        else:
-            return
-    raise RuntimeError(f"The API process did not start:\n{log_path.read_text()}")
+def is_serving(http):
+    try:
+        http.get("/health")
+    except httpx2.ConnectError:
+        return False
+    return True
 
 
 @contextmanager
@@ -51,7 +43,8 @@ def run_api_process(log_directory, **environment):
         ) as process,
     ):
         try:
-            wait_until_serving(process, http, log_path)
+            wait_until(lambda: process.poll() is not None or is_serving(http))
+            assert process.poll() is None, f"The API process exited:\n{log_path.read_text()}"
             yield ApiProcess(http, f"ws://127.0.0.1:{port}", log_path)
         finally:
             process.terminate()

@@ -116,6 +116,11 @@ def outsider():
 
 
 @pytest.fixture
+def weld(project, welder):
+    return factories.create_weld(project, welder)
+
+
+@pytest.fixture
 def refusing_port():
     """A loopback port that is reserved for the test and refuses connections."""
     with socket.socket() as reserved:

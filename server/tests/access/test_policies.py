@@ -44,7 +44,7 @@ INSERT_EXPORT = """
         'en', 'welds.csv', 'pending', 0, now(), now())"""
 INSERT_MEMBER = """
     INSERT INTO memberships (project_id, user_id, role, added_at)
-    VALUES (:project_id, :stranger_id, 'viewer', now())"""
+    VALUES (:project_id, :non_member_id, 'viewer', now())"""
 IN_PROJECT = "WHERE project_id = :project_id"
 OTHER_MEMBER = f"{IN_PROJECT} AND user_id = :other_member_id"
 OWN_MEMBERSHIP = f"{IN_PROJECT} AND user_id = :user_id"
@@ -112,7 +112,7 @@ def create_rows(scenario):
         "project_id": scenario.project.id,
         "user_id": scenario.account.id,
         "other_member_id": scenario.other_member.id,
-        "stranger_id": factories.create_account().id,
+        "non_member_id": factories.create_account().id,
         "weld_id": weld.id,
         "component_id": weld.component_id,
     }

@@ -20,10 +20,7 @@ from trenchlog.exports import service, tasks
 from trenchlog.exports.models import ExportJob
 from trenchlog.worker import BEAT_SCHEDULE, celery_app
 
-
-@pytest.fixture(autouse=True)
-def weld(project, welder):
-    return factories.create_weld(project, welder)
+pytestmark = pytest.mark.usefixtures("weld")
 
 
 @pytest.fixture

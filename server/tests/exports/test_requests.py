@@ -14,9 +14,7 @@ from trenchlog.rate_limits import RateLimit
 REVERSED_RANGE = {"from": "2027-01-11", "to": "2027-01-04"}
 
 
-@pytest.fixture(autouse=True)
-def weld(project, welder):
-    return factories.create_weld(project, welder)
+pytestmark = pytest.mark.usefixtures("weld")
 
 
 def test_empty_range_returns_204(exports):

@@ -22,11 +22,6 @@ UNAVAILABLE_INVITES = {
 }
 
 
-@pytest.fixture
-def recipient():
-    return factories.create_account()
-
-
 def list_received_invites(client, account):
     return client.get("/me/invites", headers=account.headers).json()["items"]
 

@@ -13,11 +13,6 @@ from trenchlog.rate_limits import RateLimit
 from trenchlog.team import invites
 
 
-@pytest.fixture
-def recipient():
-    return factories.create_account()
-
-
 def test_invite_is_listed_as_pending(client, project, manager, recipient):
     send_invite(client, manager, project, recipient.email, "viewer")
 

@@ -4,11 +4,6 @@ from tests import factories
 from tests.support import get_error
 
 
-@pytest.fixture
-def weld(project, welder):
-    return factories.create_weld(project, welder)
-
-
 def post_note(client, account, weld, text):
     return client.post(f"/welds/{weld.id}/notes", json={"text": text}, headers=account.headers)
 

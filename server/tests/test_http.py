@@ -79,3 +79,9 @@ def test_more_requests_than_threads_and_connections_all_succeed(client, project,
         )
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_response_forbids_storing_in_the_http_cache(client, manager):
+    response = client.get("/projects", headers=manager.headers)
+
+    assert response.headers["Cache-Control"] == "no-store"
