@@ -3,6 +3,7 @@ from contextlib import contextmanager
 
 import pytest
 from websockets.exceptions import ConnectionClosed
+from websockets.frames import CloseCode
 from websockets.sync.client import connect
 
 from tests import factories
@@ -10,6 +11,7 @@ from tests.api_process import run_api_process
 from tests.factories import build_weld_body
 from tests.support import generate_client_address, get_error, post_photo, put_weld
 from trenchlog.auth.codes import REQUESTS_PER_ADDRESS
+from trenchlog.cli import MAX_SOCKET_MESSAGE_BYTES
 
 RECEIVE_TIMEOUT_S = 30
 
@@ -69,6 +71,18 @@ def test_non_member_is_refused_on_the_socket(first_api, project, outsider):
         receive_event(socket)
 
     assert closed.value.rcvd.code == 4403
+
+
+def test_oversized_socket_message_is_refused(first_api, project, viewer):
+    with connect_socket(first_api, project, viewer) as socket:
+        receive_event(socket)
+
+        socket.send(" " * (MAX_SOCKET_MESSAGE_BYTES + 1))
+
+        with pytest.raises(ConnectionClosed) as closed:
+            receive_event(socket)
+
+    assert closed.value.rcvd.code == CloseCode.MESSAGE_TOO_BIG
 
 
 def test_rate_limit_holds_across_processes(first_api, second_api):

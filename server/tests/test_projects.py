@@ -6,6 +6,7 @@ import pytest
 from tests import factories
 from tests.factories import PROJECT_INPUT
 from tests.support import get_error, list_pages
+from trenchlog.projects import service
 
 
 def post_project(client, account, **overrides):
@@ -111,3 +112,10 @@ def test_members_page_in_joining_order(client, project, welder, viewer):
 
     roles = [[member["role"] for member in page] for page in pages]
     assert roles == [["manager", "welder"], ["viewer"]]
+
+
+def test_creations_are_rate_limited(client, manager):
+    for _ in range(service.CREATIONS_PER_USER.rate.amount):
+        service.CREATIONS_PER_USER.consume(manager.id)
+
+    assert get_error(post_project(client, manager)) == (429, "rate_limited")

@@ -10,6 +10,7 @@ from trenchlog.auth import codes
 from trenchlog.auth.models import SignInCode
 from trenchlog.config import SmtpSecurity, get_settings
 from trenchlog.database import get_current_time, open_privileged_session
+from trenchlog.rate_limits import RateLimit
 
 
 @pytest.fixture
@@ -137,6 +138,13 @@ def test_sixth_code_request_for_one_email_is_rate_limited(client, email):
 def test_new_code_does_not_reset_the_failure_limit(client, mailbox, email):
     for _ in range(codes.FAILURES_PER_EMAIL.rate.amount):
         submit_code(client, email, "000000")
+
+    assert get_error(sign_in(client, mailbox, email)) == (429, "rate_limited")
+
+
+def test_failures_of_one_address_are_limited_across_emails(client, mailbox, email, monkeypatch):
+    monkeypatch.setattr(codes, "FAILURES_PER_ADDRESS", RateLimit("test-failures", "1 per hour"))
+    submit_code(client, factories.generate_email(), "000000")
 
     assert get_error(sign_in(client, mailbox, email)) == (429, "rate_limited")
 

@@ -2,6 +2,8 @@ import pytest
 
 from tests import factories
 from tests.support import get_error
+from trenchlog.rate_limits import RateLimit
+from trenchlog.welds import review
 
 
 def post_note(client, account, weld, text):
@@ -59,3 +61,11 @@ def test_second_invalidation_does_not_replace_the_reason(client, weld, manager):
     response = post_invalidation(client, manager, weld, "Other reason")
 
     assert get_error(response) == (409, "weld_already_invalid")
+
+
+@pytest.mark.parametrize("post_review", [post_note, post_invalidation])
+def test_reviews_are_rate_limited(client, weld, manager, monkeypatch, post_review):
+    monkeypatch.setattr(review, "REVIEWS_PER_USER", RateLimit("test-reviews", "1 per hour"))
+    post_review(client, manager, weld, "Wet pipe")
+
+    assert get_error(post_review(client, manager, weld, "Wet pipe")) == (429, "rate_limited")
