@@ -35,7 +35,7 @@ class Schema(BaseModel):
 
 
 def make_storable(value: object) -> object:
-    """PostgreSQL cannot store U+0000 or a lone surrogate, and a refusal would strand a weld."""
+    """PostgreSQL cannot store U+0000 or a lone surrogate, and a saved weld cannot be edited."""
     if not isinstance(value, str):
         return value
     return SURROGATE.sub("\N{REPLACEMENT CHARACTER}", value.replace("\0", ""))

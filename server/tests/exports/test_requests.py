@@ -90,7 +90,7 @@ def test_lower_weld_limit_applies_only_to_a_pdf_with_photos(exports, monkeypatch
 
 
 def test_requests_are_rate_limited(exports, monkeypatch):
-    monkeypatch.setattr(service, "EXPORT_RATE_LIMIT", RateLimit("export", "1 per hour"))
+    monkeypatch.setattr(service, "EXPORTS_PER_USER", RateLimit("export", "1 per hour"))
     exports.request_job()
 
     assert get_error(exports.request_job()) == (429, "rate_limited")

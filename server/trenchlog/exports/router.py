@@ -61,5 +61,5 @@ def download_export(session: PrivilegedSession, token: str) -> FileResponse:
         require_file(file_key),
         filename=file_name,
         media_type=MEDIA_TYPES[PurePath(file_name).suffix],
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+        headers={"X-Content-Type-Options": "nosniff"},
     )

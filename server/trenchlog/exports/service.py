@@ -27,7 +27,7 @@ logger = logging.getLogger(__name__)
 
 MAX_WELD_COUNT = 200_000
 MAX_WELD_COUNT_WITH_PHOTOS = 2_000
-EXPORT_RATE_LIMIT = RateLimit("export", "60 per hour")
+EXPORTS_PER_USER = RateLimit("exports-per-user", "60 per hour")
 QUEUE_TIMEOUT = timedelta(minutes=10)
 RETENTION_PERIOD = timedelta(hours=24)
 DOWNLOAD_PATH = "/exports/file"
@@ -71,7 +71,7 @@ def create_job(
         return None
     if weld_count > (MAX_WELD_COUNT_WITH_PHOTOS if include_photos else MAX_WELD_COUNT):
         raise ApiError(ErrorCode.EXPORT_TOO_LARGE)
-    EXPORT_RATE_LIMIT.consume(session.user_id)
+    EXPORTS_PER_USER.consume(session.user_id)
 
     first_time, last_time = queries.get_time_range(session, conditions)
     job = ExportJob(

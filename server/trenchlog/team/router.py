@@ -32,7 +32,6 @@ InviteId = Annotated[UUID, Path(alias="inviteId")]
 MemberId = Annotated[UUID, Path(alias="userId")]
 
 LANDING_PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
     "Referrer-Policy": "no-referrer",
 }
