@@ -66,10 +66,6 @@ def write_file(key: str, content: bytes) -> None:
         file.write(content)
 
 
-def delete_file(key: str) -> None:
-    get_file_path(key).unlink(missing_ok=True)
-
-
 def delete_abandoned_files() -> None:
     """Delete the temporary files that killed processes have left."""
     for path in get_settings().storage_directory.rglob(f"*{TEMPORARY_SUFFIX}"):
