@@ -23,7 +23,7 @@ export const sync = {
   sendingCount: 'Enviando {{position, number}} de {{total, number}}',
   megabytesLeft: '{{megabytes}} MB por enviar',
   safe: 'Todo esto está a salvo en este teléfono.',
-  photoTitle: 'Foto {{photoNo}}, soldadura {{weldNo}}',
+  photoTitle: 'Foto {{photoNo}}, n.º {{weldNo}}',
   sendingPercent: 'Enviando, {{percent}}',
   waiting: 'En cola',
   waitingForWeld: 'Esperando a su soldadura',
@@ -41,7 +41,7 @@ export const sync = {
     server: 'Problema en el servidor',
   },
   reasons: {
-    completed: 'El proyecto está finalizado',
+    completed: 'Proyecto finalizado',
     removed: 'Ya no está en este proyecto',
     viewer: 'Solo puede consultar este proyecto',
     duplicate: 'Ya guardada como otra soldadura',

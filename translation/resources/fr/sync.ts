@@ -22,7 +22,7 @@ export const sync = {
   sendingCount: 'Envoi de {{position, number}} sur {{total, number}}',
   megabytesLeft: 'Encore {{megabytes}} Mo',
   safe: 'Tout est conservé sur ce téléphone.',
-  photoTitle: 'Photo {{photoNo}}, soudure {{weldNo}}',
+  photoTitle: 'Photo {{photoNo}}, n° {{weldNo}}',
   sendingPercent: 'Envoi, {{percent}}',
   waiting: 'En attente',
   waitingForWeld: 'Attend sa soudure',
@@ -41,7 +41,7 @@ export const sync = {
     server: 'Problème sur le serveur',
   },
   reasons: {
-    completed: 'Le projet est terminé',
+    completed: 'Projet terminé',
     removed: 'Vous n’êtes plus dans ce projet',
     viewer: 'Vous ne pouvez que consulter ce projet',
     duplicate: 'Déjà enregistrée comme autre soudure',

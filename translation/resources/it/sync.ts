@@ -23,7 +23,7 @@ export const sync = {
   sendingCount: 'Invio di {{position, number}} su {{total, number}}',
   megabytesLeft: 'Ancora {{megabytes}} MB',
   safe: 'È tutto al sicuro su questo telefono.',
-  photoTitle: 'Foto {{photoNo}}, saldatura {{weldNo}}',
+  photoTitle: 'Foto {{photoNo}}, n. {{weldNo}}',
   sendingPercent: 'Invio, {{percent}}',
   waiting: 'In coda',
   waitingForWeld: 'In attesa della saldatura',
@@ -42,7 +42,7 @@ export const sync = {
     server: 'Problema del server',
   },
   reasons: {
-    completed: 'Il progetto è concluso',
+    completed: 'Progetto concluso',
     removed: 'Non fai più parte del progetto',
     viewer: 'Puoi solo consultare il progetto',
     duplicate: 'Già salvata come altra saldatura',
