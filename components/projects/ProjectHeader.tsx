@@ -10,6 +10,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {canManageProject} from '../../models/permissions';
+import {useLayout} from '../../stylesheets/layout';
 import {NewWeldButton} from '../new-weld/NewWeldButton';
 import {OfflineNotice} from '../sync/OfflineNotice';
 import {useUnsentCount} from '../sync/useUnsentCount';
@@ -30,11 +31,13 @@ export function ProjectHeader() {
     null,
   );
   const closeOverlay = () => setOverlay(null);
+  const {isNarrow} = useLayout();
   const params = {projectId: project.id};
 
-  const countTexts: string[] = [
-    t('common.weldCount', {count: project.weldCount}),
-  ];
+  // A narrow header has room only for the count that calls for action.
+  const countTexts: string[] = isNarrow
+    ? []
+    : [t('common.weldCount', {count: project.weldCount})];
   const menuItems: MenuItem[] = [
     {
       icon: Info,
@@ -75,7 +78,7 @@ export function ProjectHeader() {
     <>
       <Header
         title={project.name}
-        subtitle={countTexts.join(' · ')}
+        subtitle={countTexts.join(' · ') || undefined}
         titleAlign="start"
         right={
           <>

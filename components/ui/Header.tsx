@@ -34,7 +34,7 @@ export function Header({
 }: Props) {
   const styles = useStyles();
   const {isNarrow} = useLayout();
-  // Beside several actions, a narrow screen needs both lines for the title.
+  // Beside several actions, a narrow screen needs two lines for the title.
   const isTitleWrapped = isNarrow && titleAlign === 'start';
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
@@ -56,7 +56,7 @@ export function Header({
           ) : (
             title
           )}
-          {subtitle !== undefined && !isTitleWrapped && (
+          {subtitle !== undefined && (
             <Text
               variant="caption"
               color="onSolidMuted"
