@@ -60,3 +60,8 @@ def test_worker_verifies_the_certificate_of_a_tls_broker(monkeypatch):
     celery_app.add_defaults(worker.build_broker_settings)
 
     assert celery_app.connection_for_write().ssl["ssl_cert_reqs"] == ssl.CERT_REQUIRED
+
+
+def test_worker_keeps_no_acknowledgement_state_in_redis():
+    with worker.celery_app.connection_for_read() as connection:
+        assert not connection.default_channel.ack_emulation

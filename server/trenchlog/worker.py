@@ -44,13 +44,14 @@ celery_app.conf.update(
     beat_scheduler="celery.beat:Scheduler",
     broker_connection_max_retries=None,
     broker_transport_options={
-        # Redis redelivers an unacknowledged task after this time, even if it is still running.
-        "visibility_timeout": 2 * TASK_TIME_LIMIT_S,
+        # With the emulation, the worker crashes if Redis goes down during a task. Nothing needs
+        # its redelivery: a lost export fails at its deadline, and periodic tasks run again.
+        "ack_emulation": False,
         # A request that publishes a task fails quickly while Redis is down.
         "socket_connect_timeout": REDIS_TIMEOUT_S,
         "max_retries": 0,
     },
-    # An interrupted task is delivered again, so every task must be idempotent.
+    # A task can be delivered twice, so every task must be idempotent.
     task_acks_late=True,
     task_ignore_result=True,
     task_soft_time_limit=TASK_TIME_LIMIT_S - 30,
