@@ -1,7 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
+import aiosmtplib
 import pytest
+from aiosmtplib import SMTPRecipientRefused, SMTPRecipientsRefused
 from sqlalchemy import update
 
 from tests import factories
@@ -159,6 +162,19 @@ def test_unreachable_smtp_server_is_reported(client, email, refusing_port, monke
     monkeypatch.setattr(get_settings(), "smtp_port", refusing_port)
 
     assert get_error(request_code(client, email)) == (503, "mail_unavailable")
+
+
+@pytest.mark.parametrize(
+    ("smtp_code", "expected"),
+    [(550, (422, "validation_failed")), (451, (503, "mail_unavailable"))],
+)
+def test_only_a_permanent_smtp_refusal_is_a_field_error(
+    client, email, monkeypatch, smtp_code, expected
+):
+    refusal = SMTPRecipientsRefused([SMTPRecipientRefused(smtp_code, "Refused", email)])
+    monkeypatch.setattr(aiosmtplib, "send", AsyncMock(side_effect=refusal))
+
+    assert get_error(request_code(client, email)) == expected
 
 
 def test_code_is_not_sent_when_starttls_is_unavailable(client, mailbox, email, monkeypatch):
