@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import uuid4
 
@@ -5,13 +6,14 @@ import pytest
 from sqlalchemy import select, text, update
 
 from tests import factories
-from tests.support import connect_socket, get_error, receive_close_code
+from tests.support import connect_socket, get_error, is_blocking, receive_close_code, wait_until
 from tests.team.support import get_roles, request_deletion, send_invite, sign_in
 from trenchlog.database import get_current_time, open_privileged_session
 from trenchlog.deletion import erasure, tasks
 from trenchlog.models import DeletionRequest, Project, User
 from trenchlog.projects.models import Role
 from trenchlog.team.models import InviteStatus
+from trenchlog.users.service import lock_user
 from trenchlog.worker import BEAT_SCHEDULE, celery_app
 
 DUE_AGE = timedelta(days=14)
@@ -147,6 +149,20 @@ def test_name_company_and_email_are_in_no_table_after_erasure(
     delete_account(account)
 
     assert [list_tables_containing(value) for value in (name, company, account.email)] == [[]] * 3
+
+
+def test_profile_edit_that_overlaps_the_erasure_restores_no_name(client, welder):
+    body = {"displayName": "New Name", "company": None, "canCreateProjects": False}
+
+    with ThreadPoolExecutor(1) as pool, open_privileged_session() as session:
+        user = lock_user(session, welder.id)
+        response = pool.submit(client.put, "/me", json=body, headers=welder.headers)
+        wait_until(lambda: response.done() or is_blocking(session))
+        user.email = user.display_name = None
+        session.commit()
+
+    assert get_error(response.result()) == (401, "invalid_token")
+    assert load_row(User, id=welder.id).display_name is None
 
 
 def test_welds_stay_without_an_author_name(client, project, manager, welder, delete_account):

@@ -8,12 +8,13 @@ from trenchlog.auth.codes import hash_email
 from trenchlog.auth.models import AuthSession, SignInCode
 from trenchlog.database import get_current_time, open_privileged_session
 from trenchlog.deletion.models import DeletionRequest, DeletionState
-from trenchlog.deletion.service import list_sole_managed_projects, lock_teams, lock_user
+from trenchlog.deletion.service import list_sole_managed_projects, lock_teams
 from trenchlog.live.publisher import publish_event
 from trenchlog.live.schemas import ProjectEvent, TeamEvent
 from trenchlog.projects.models import Membership, ProjectStatus
 from trenchlog.team.completion import set_project_status
 from trenchlog.team.models import Invite
+from trenchlog.users.service import lock_user
 
 GRACE_PERIOD = timedelta(days=14)
 

@@ -18,11 +18,7 @@ from trenchlog.projects.models import Membership, Project, Role
 from trenchlog.projects.schemas import Member
 from trenchlog.projects.service import SELECT_MEMBERS
 from trenchlog.users.models import User
-
-
-def lock_user(session: Session, user_id: UUID) -> User:
-    """Serialize requesting, cancelling and erasing."""
-    return session.get_one(User, user_id, with_for_update={"key_share": True})
+from trenchlog.users.service import lock_signed_in_user
 
 
 def lock_teams(session: Session, user_id: UUID) -> Sequence[UUID]:
@@ -88,7 +84,7 @@ def request_deletion(
     session: Session, user_id: UUID, successors: dict[UUID, UUID]
 ) -> schemas.DeletionRequest:
     """A repeated request keeps the time of the first."""
-    user = lock_user(session, user_id)
+    user = lock_signed_in_user(session, user_id)
     project_ids = lock_teams(session, user_id)
     promote_successors(session, user_id, successors)
     request = session.scalar(select(DeletionRequest).filter_by(user_id=user_id))
@@ -105,10 +101,7 @@ def request_deletion(
 
 
 def cancel_deletion(session: Session, user_id: UUID) -> User:
-    user = lock_user(session, user_id)
-    if user.email is None:
-        # The erasure committed while this request waited for the lock.
-        raise ApiError(ErrorCode.INVALID_TOKEN)
+    user = lock_signed_in_user(session, user_id)
     user.deletion_requested_at = None
     session.execute(delete(DeletionRequest).filter_by(user_id=user_id))
     session.commit()
