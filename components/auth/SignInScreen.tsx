@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useLayout} from '../../stylesheets/layout';
 import {createStyles} from '../../stylesheets/theme';
+import {MAX_BAR_FONT_SCALE} from '../../stylesheets/tokens';
 import {Logo} from '../ui/Logo';
 import {Text} from '../ui/Text';
 import {CodeForm} from './CodeForm';
@@ -42,7 +43,11 @@ export function SignInScreen({hasPendingInvite}: {hasPendingInvite: boolean}) {
           <Text variant="display" color="onSolid" allowFontScaling={false}>
             Trenchlog
           </Text>
-          <Text color="onSolidMuted" align="center">
+          <Text
+            color="onSolidMuted"
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {t('auth.tagline')}
           </Text>
         </View>

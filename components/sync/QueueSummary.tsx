@@ -47,7 +47,9 @@ export function QueueSummary({entries}: {entries: QueueEntry[]}) {
   return (
     <Card style={styles.card}>
       <View style={styles.titles}>
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" style={styles.title}>
+          {title}
+        </Text>
         <Text variant="detail" color="secondary">
           {t('sync.megabytesLeft', {megabytes: formatNumber(megabytes)})}
         </Text>
@@ -67,6 +69,7 @@ export function QueueSummary({entries}: {entries: QueueEntry[]}) {
 
 const styles = StyleSheet.create({
   card: {gap: 8, marginHorizontal: PAGE_MARGIN, marginTop: PAGE_MARGIN},
+  title: {flexShrink: 1},
   titles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

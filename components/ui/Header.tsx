@@ -34,8 +34,9 @@ export function Header({
 }: Props) {
   const styles = useStyles();
   const {isNarrow} = useLayout();
-  // Beside several actions, a narrow screen needs two lines for the title.
-  const isTitleWrapped = isNarrow && titleAlign === 'start';
+  // Beside several actions, a narrow screen gives a free second line to the title.
+  const isTitleWrapped =
+    isNarrow && titleAlign === 'start' && subtitle === undefined;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
       <View style={styles.row}>
