@@ -11,7 +11,7 @@ from trenchlog.projects.models import Role
 
 FIRST_OF_JULY = {"from": "2027-07-01", "to": "2027-07-01"}
 NAMES = ["Jürgen Groß", "Łukasz Dvořák", "Şükrü", "Дмитрий Иванов"]
-FORMULAS = ["=1+1", "+1+1", "-1+1", "@SUM(A1)", "\t=1+1"]
+FORMULAS = ["=1+1", "+1+1", "-1+1", "@SUM(A1)", " =1+1"]
 PLAIN_TEXTS = [
     "Main <North> & Co",
     "A\x1dB",
@@ -71,6 +71,13 @@ def test_formula_is_escaped_in_csv(exports, project, welder, text):
     factories.create_weld(project, welder, error_code=text)
 
     assert exports.read_rows()[0]["Error"] == f"'{text}"
+
+
+@pytest.mark.parametrize("separator", [";", ",", "\t", "\n"])
+def test_formula_after_another_separator_is_escaped_in_csv(exports, project, welder, separator):
+    factories.create_weld(project, welder, error_code=f"E{separator}=1+1")
+
+    assert exports.read_rows()[0]["Error"] == f"E{separator}'=1+1"
 
 
 @pytest.mark.parametrize("text", PLAIN_TEXTS)

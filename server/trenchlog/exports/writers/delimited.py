@@ -2,15 +2,18 @@
 
 import csv
 import io
+import re
 from collections.abc import Iterable
 from datetime import datetime
+from functools import lru_cache
 from typing import BinaryIO
 
 from trenchlog.exports.columns import WELD_COLUMNS, create_cell_reader
 from trenchlog.exports.report import Report, WeldRow
 from trenchlog.translation import Language
 
-FORMULA_PREFIXES = ("=", "+", "-", "@")
+# A spreadsheet splits a file at its locale's separator, so a cell can also start inside a value.
+FORMULA_START = re.compile(r"(?:^|(?<=[,;\t\r\n]))(?= *[=+\-@])")
 
 
 def write_delimited(
@@ -35,9 +38,10 @@ def write_delimited(
     stream.detach()
 
 
+@lru_cache(maxsize=4096)
 def _escape_formula(text: str) -> str:
     """Prefix an apostrophe to text that a spreadsheet would evaluate."""
-    return f"'{text}" if text.lstrip().startswith(FORMULA_PREFIXES) else text
+    return FORMULA_START.sub("'", text)
 
 
 def _format_time(time: datetime) -> str:
