@@ -8,7 +8,7 @@ from contextlib import AsyncExitStack
 from itertools import cycle
 from random import Random
 
-from faults.traffic import Ledger, request_exports, upload_welds
+from faults.traffic import TrafficLog, request_exports, upload_welds
 from faults.verification import count_export_states, count_exported_welds, count_upload_defects
 from harness.client import open_client
 from harness.data import create_site
@@ -65,7 +65,7 @@ async def run_faults(stack: Stack, round_count: int, seed: int) -> bool:
     site = create_site()
     api_processes = [stack.start_api() for _ in range(API_PROCESS_COUNT)]
     services = [*api_processes, stack.start_worker(), stack.redis, stack.postgresql]
-    ledger = Ledger()
+    traffic = TrafficLog()
     faults_ended = asyncio.Event()
 
     async with AsyncExitStack() as clients:
@@ -75,25 +75,25 @@ async def run_faults(stack: Stack, round_count: int, seed: int) -> bool:
         ]
         async with asyncio.TaskGroup() as tasks:
             for welder in welders:
-                tasks.create_task(upload_welds(welder, site.project_id, ledger, faults_ended))
-            tasks.create_task(request_exports(manager, site.project_id, ledger, faults_ended))
+                tasks.create_task(upload_welds(welder, site.project_id, traffic, faults_ended))
+            tasks.create_task(request_exports(manager, site.project_id, traffic, faults_ended))
             kill_counts = await kill_services(services, round_count, seed)
             faults_ended.set()
 
     print("Verifying; an interrupted export fails only at its deadline", file=sys.stderr)
     async with open_client(stack.api_urls[0], site.manager) as manager:
-        defects = await count_upload_defects(manager, site.project_id, ledger)
-        export_states = await count_export_states(manager, site.project_id, ledger)
+        defects = await count_upload_defects(manager, site.project_id, traffic)
+        export_states = await count_export_states(manager, site.project_id, traffic)
         exported_weld_count = await count_exported_welds(manager, site.project_id)
 
-    defects["Welds missing from the last export"] = len(ledger.welds) - exported_weld_count
+    defects["Welds missing from the last export"] = len(traffic.welds) - exported_weld_count
     # An outage must answer 503; a 500 is an unhandled exception.
-    defects["Responses with status 500"] = ledger.request_outcomes["status 500"]
+    defects["Responses with status 500"] = traffic.request_outcomes["status 500"]
     report = {
         "Kills": format_counts(kill_counts),
-        "Requests": format_counts(ledger.request_outcomes),
-        "Welds acknowledged": len(ledger.welds),
-        "Photos acknowledged": sum(map(len, ledger.photo_ids_by_weld.values())),
+        "Requests": format_counts(traffic.request_outcomes),
+        "Welds acknowledged": len(traffic.welds),
+        "Photos acknowledged": sum(map(len, traffic.photo_ids_by_weld.values())),
         "Export jobs": format_counts(export_states),
         **defects,
     }

@@ -32,7 +32,7 @@ Result = TypeVar("Result")
 
 
 @dataclass
-class Ledger:
+class TrafficLog:
     """What the server has acknowledged, and the outcome of every request."""
 
     welds: dict[UUID, WeldInput] = field(default_factory=dict)
@@ -41,7 +41,7 @@ class Ledger:
     request_outcomes: Counter[str] = field(default_factory=Counter)
 
 
-async def send_with_retries(ledger: Ledger, send: Callable[[], Awaitable[Result]]) -> Result:
+async def send_with_retries(traffic: TrafficLog, send: Callable[[], Awaitable[Result]]) -> Result:
     """Repeat after a network error or a 5xx status, as the app does. A 4xx status raises."""
     for attempt_index in range(MAX_ATTEMPT_COUNT):
         try:
@@ -49,41 +49,41 @@ async def send_with_retries(ledger: Ledger, send: Callable[[], Awaitable[Result]
         except ClientResponseError as error:
             if error.status < HTTPStatus.INTERNAL_SERVER_ERROR:
                 raise
-            ledger.request_outcomes[f"status {error.status}"] += 1
+            traffic.request_outcomes[f"status {error.status}"] += 1
         except (ClientError, TimeoutError):
-            ledger.request_outcomes["network error"] += 1
+            traffic.request_outcomes["network error"] += 1
         else:
-            ledger.request_outcomes["acknowledged"] += 1
+            traffic.request_outcomes["acknowledged"] += 1
             return result
         await asyncio.sleep(RETRY_DELAYS_S[min(attempt_index, len(RETRY_DELAYS_S) - 1)])
     raise TimeoutError(f"A request still failed after {MAX_ATTEMPT_COUNT} attempts.")
 
 
 async def upload_welds(
-    client: ClientSession, project_id: UUID, ledger: Ledger, faults_ended: asyncio.Event
+    client: ClientSession, project_id: UUID, traffic: TrafficLog, faults_ended: asyncio.Event
 ) -> None:
     for _ in range(MAX_WELD_COUNT_PER_CLIENT):
         weld_id = uuid4()
         weld = generate_weld(project_id, get_current_time(), random.randint(1, MAX_PHOTO_COUNT))
-        await send_with_retries(ledger, partial(upload_weld, client, weld_id, weld))
-        ledger.welds[weld_id] = weld
-        ledger.photo_ids_by_weld[weld_id] = set()
+        await send_with_retries(traffic, partial(upload_weld, client, weld_id, weld))
+        traffic.welds[weld_id] = weld
+        traffic.photo_ids_by_weld[weld_id] = set()
         for _ in range(weld.photo_count):
             photo_id = uuid4()
-            await send_with_retries(ledger, partial(upload_photo, client, weld_id, weld, photo_id))
-            ledger.photo_ids_by_weld[weld_id].add(photo_id)
+            await send_with_retries(traffic, partial(upload_photo, client, weld_id, weld, photo_id))
+            traffic.photo_ids_by_weld[weld_id].add(photo_id)
         if faults_ended.is_set():
             return
         await asyncio.sleep(random.uniform(0, MAX_PAUSE_S))
 
 
 async def request_exports(
-    client: ClientSession, project_id: UUID, ledger: Ledger, faults_ended: asyncio.Event
+    client: ClientSession, project_id: UUID, traffic: TrafficLog, faults_ended: asyncio.Event
 ) -> None:
     for export_format in cycle([ExportFormat.XLS, ExportFormat.CSV, ExportFormat.PDF]):
         await asyncio.sleep(EXPORT_INTERVAL_S)
-        if faults_ended.is_set() or len(ledger.export_formats) == MAX_EXPORT_COUNT:
+        if faults_ended.is_set() or len(traffic.export_formats) == MAX_EXPORT_COUNT:
             return
-        if ledger.welds:
+        if traffic.welds:
             send = partial(request_export, client, project_id, export_format)
-            ledger.export_formats[await send_with_retries(ledger, send)] = export_format
+            traffic.export_formats[await send_with_retries(traffic, send)] = export_format

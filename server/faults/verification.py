@@ -10,7 +10,7 @@ from aiohttp import ClientResponseError, ClientSession
 from openpyxl import load_workbook
 from pypdf import PdfReader
 
-from faults.traffic import Ledger
+from faults.traffic import TrafficLog
 from harness.client import get_bytes, get_json, request_export, wait_for_export
 from harness.data import generate_photo
 from trenchlog.exports.models import ExportFormat
@@ -41,13 +41,13 @@ async def is_photo_intact(client: ClientSession, photo_id: UUID, url: str) -> bo
 
 
 async def count_upload_defects(
-    client: ClientSession, project_id: UUID, ledger: Ledger
+    client: ClientSession, project_id: UUID, traffic: TrafficLog
 ) -> dict[str, int]:
     stored_ids = Counter(weld.id for weld in await list_stored_welds(client, project_id))
-    expected_ids = Counter(ledger.welds.keys())
+    expected_ids = Counter(traffic.welds.keys())
     altered_weld_count = lost_photo_count = surplus_photo_count = altered_photo_count = 0
-    for weld_id, expected_weld in ledger.welds.items():
-        expected_photo_ids = Counter(ledger.photo_ids_by_weld[weld_id])
+    for weld_id, expected_weld in traffic.welds.items():
+        expected_photo_ids = Counter(traffic.photo_ids_by_weld[weld_id])
         if weld_id not in stored_ids:
             lost_photo_count += expected_photo_ids.total()
             continue
@@ -85,12 +85,12 @@ def require_complete_file(content: bytes, export_format: ExportFormat) -> None:
 
 
 async def count_export_states(
-    client: ClientSession, project_id: UUID, ledger: Ledger
+    client: ClientSession, project_id: UUID, traffic: TrafficLog
 ) -> Counter[str]:
     """Wait until every job has ended, and read the file of each ready one."""
     states: Counter[str] = Counter()
     async with asyncio.timeout(EXPORT_TIMEOUT.total_seconds()):
-        for job_id, export_format in ledger.export_formats.items():
+        for job_id, export_format in traffic.export_formats.items():
             job = await wait_for_export(client, project_id, job_id, EXPORT_POLL_INTERVAL_S)
             states[job.state] += 1
             if job.url:
