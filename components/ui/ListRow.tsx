@@ -96,6 +96,7 @@ type IconLineProps = {
   icon: LucideIcon;
   text: string;
   color?: ColorName;
+  /** For a status, which is never truncated. */
   isStrong?: boolean;
 };
 
@@ -118,7 +119,7 @@ export function IconLine({
       <Text
         variant={variant}
         color={color}
-        numberOfLines={getMaxLineCount(hasLargeText)}
+        numberOfLines={isStrong ? undefined : getMaxLineCount(hasLargeText)}
         style={styles.shrinking}
       >
         {text}
