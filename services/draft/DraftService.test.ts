@@ -231,6 +231,20 @@ describe('saving', () => {
     expect(restarted.draftService.store.getState().draft).toBeNull();
   });
 
+  it('offers no draft for discarding when an interrupted save resumes on full storage', async () => {
+    const fixture = await startAtReview();
+    jest
+      .spyOn(fixture.device.storage, 'removeItem')
+      .mockImplementationOnce(hangForever);
+    void fixture.draftService.save();
+    await flushPromises();
+    fixture.device.storage.setFull(true);
+
+    const {draftService} = await restartApp(fixture);
+
+    expect(draftService.store.getState().draft).toBeNull();
+  });
+
   it('uploads the record of an interrupted save whose photo file is missing', async () => {
     const fixture = await startAtReview();
     const [photo] = fixture.getDraft().photos;

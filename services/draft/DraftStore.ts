@@ -113,7 +113,10 @@ export class DraftStore {
         return;
       }
       try {
-        await this.write({...draft, isSaving: true}, true);
+        // Failing to repeat the mark would reopen a draft whose files the queue owns.
+        if (!draft.isSaving) {
+          await this.write({...draft, isSaving: true}, true);
+        }
         await transfer(draft);
       } catch (error) {
         await this.write({...draft, isSaving: false}, false);
