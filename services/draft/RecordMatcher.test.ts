@@ -231,6 +231,16 @@ describe('a link that drops', () => {
     expect(fixture.getPhase()).toBe('recordMissing');
   });
 
+  it('says so when the unit lost power mid-weld and stored no record', async () => {
+    const fixture = await startAtWeldStep();
+    fixture.unit.startWeld();
+    fixture.unit.store.setState({isInRange: false, runningWeld: null});
+
+    await returnToRange(fixture);
+
+    expect(fixture.getPhase()).toBe('recordMissing');
+  });
+
   it('says so when the expected record is malformed', async () => {
     const {finishWeld, getPhase} = await startAtWeldStep();
 

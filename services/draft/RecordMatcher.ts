@@ -177,11 +177,8 @@ export class RecordMatcher {
     const {drafts, haptics, serverClock} = this.dependencies;
     const expectedWeldNo = baseline.weldNo + 1;
     const latest = await link.readLatestRecord();
-    if (!latest || latest.weldNo < expectedWeldNo) {
-      return;
-    }
     const record =
-      latest.weldNo === expectedWeldNo
+      latest?.weldNo === expectedWeldNo
         ? latest
         : await link.readRecord(expectedWeldNo);
     if (!record) {
