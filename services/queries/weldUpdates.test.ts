@@ -85,6 +85,33 @@ test('does not reload the counts for a note', async () => {
   expect(getSummary).not.toHaveBeenCalled();
 });
 
+test('keeps an invalidation when an older detail response arrives after it', () => {
+  const queryClient = createQueryClient();
+  const detail = {...oldWeld, photos: [], history: []};
+  applyWeldUpdate(queryClient, {...detail, status: 'invalid'});
+
+  applyWeldUpdate(queryClient, detail);
+
+  expect(
+    queryClient.getQueryData(queryKeys.weld(PROJECT_ID, oldWeld.id)),
+  ).toMatchObject({status: 'invalid'});
+});
+
+test('keeps an invalidation from a response when an older refetch of the detail ends after it', async () => {
+  const queryClient = createQueryClient();
+  const queryKey = queryKeys.weld(PROJECT_ID, oldWeld.id);
+  const detail = {...oldWeld, photos: [], history: []};
+  const refetch = queryClient.fetchQuery({
+    queryKey,
+    queryFn: async () => detail,
+  });
+
+  applyWeldUpdate(queryClient, {...detail, status: 'invalid'});
+  await refetch;
+
+  expect(queryClient.getQueryData(queryKey)).toMatchObject({status: 'invalid'});
+});
+
 const pinsKey = queryKeys.pins(PROJECT_ID);
 
 function cacheEmptyPins() {

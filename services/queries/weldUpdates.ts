@@ -100,15 +100,18 @@ export function applyWeldUpdate(
   update: Weld | WeldDetail,
 ) {
   const detailKey = queryKeys.weld(update.projectId, update.id);
-  if ('photos' in update) {
-    const {photos, history, ...weld} = update;
-    queryClient.setQueryData(detailKey, {...weld, photos, history});
-    updateOverviews(queryClient, weld);
-    return;
-  }
   patchQueries<WeldDetail>(queryClient, detailKey, detail =>
     isOlderCopy(update, detail) ? detail : {...detail, ...update},
   );
+  if ('photos' in update) {
+    const {photos, history, ...weld} = update;
+    queryClient.setQueryData<WeldDetail>(
+      detailKey,
+      detail => detail ?? {...weld, photos, history},
+    );
+    updateOverviews(queryClient, weld);
+    return;
+  }
   // Only the detail route returns the photos and the history.
   refreshQueries(queryClient, detailKey);
   updateOverviews(queryClient, update);
