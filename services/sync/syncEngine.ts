@@ -121,7 +121,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       uploader.setEnabled(network.getState().isOnline);
       return () => {
         subscriptions.forEach(unsubscribe => unsubscribe());
-        uploader.setEnabled(false);
+        uploader.stopUploads();
         device.backgroundWork.setPending(false);
       };
     },

@@ -374,3 +374,17 @@ describe('background work', () => {
     expect(phone.device.backgroundWork.isPending()).toBe(false);
   });
 });
+
+test('leaves no photo in the cache when an upload is confirmed after sign-out', async () => {
+  phone.server.setFaults(({route}) =>
+    route === 'detail' ? 'hang' : undefined,
+  );
+  await phone.saveWeld();
+  await phone.switchUser('user-b');
+
+  await phone.clock.advanceTime(REQUEST_TIMEOUT_MS);
+
+  expect(phone.device.files.getPaths()).not.toContainEqual(
+    expect.stringMatching(/^cache/),
+  );
+});

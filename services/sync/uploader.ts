@@ -53,6 +53,8 @@ export interface Uploader {
   activity: StoreApi<UploadActivity>;
   /** While disabled, no request starts and no item waits in backoff. */
   setEnabled(isEnabled: boolean): void;
+  /** Also leaves confirmed welds in the queue, until `setEnabled` is called again. */
+  stopUploads(): void;
   startUploads(): void;
   /** Makes the items due at once and restarts their backoff. */
   resetUploads(isSelected: (item: QueueItem) => boolean): void;
@@ -79,6 +81,7 @@ export function createUploader(
   const reportedCodes = new Set<string>();
   let outcome = createOutcome();
   let isEnabled = false;
+  let isStopped = false;
 
   function updateEntry(id: string, update: (entry: QueueEntry) => QueueEntry) {
     queue.updateEntries(entry => (entry.id === id ? update(entry) : entry));
@@ -194,11 +197,14 @@ export function createUploader(
           receivedPhotoCount: countSentPhotos(entry),
         },
     );
-    if (weld) {
-      announceWeld(weld);
+    // Removal moves the photos to the cache, which a sign-out has just cleared.
+    if (!isStopped) {
+      if (weld) {
+        announceWeld(weld);
+      }
+      await queue.removeSyncedEntry(entry);
+      outcome.syncedWeldCount++;
     }
-    await queue.removeSyncedEntry(entry);
-    outcome.syncedWeldCount++;
     finishingIds.delete(entry.id);
     startUploads();
   }
@@ -268,13 +274,20 @@ export function createUploader(
     startUploads();
   }
 
+  function setEnabled(next: boolean) {
+    isEnabled = next;
+    isStopped = false;
+    resetUploads(({upload}) => 'failureCount' in upload);
+  }
+
   return {
     activity,
     startUploads,
     resetUploads,
-    setEnabled(next) {
-      isEnabled = next;
-      resetUploads(({upload}) => 'failureCount' in upload);
+    setEnabled,
+    stopUploads() {
+      setEnabled(false);
+      isStopped = true;
     },
   };
 }
