@@ -9,8 +9,8 @@ import {
   type Outcome,
 } from './weld';
 
-/** Above one half, to include the markers at a region's edge. */
-const REGION_REACH = 0.65;
+/** Times a region's span. Above one half, to include the markers at a region's edge. */
+const MAX_OFFSET_FACTOR = 0.65;
 
 export type Pin = Position & {
   id: string;
@@ -66,8 +66,8 @@ export function filterPins(
 }
 
 export function filterPinsInRegion(pins: Pin[], region: MapRegion): Pin[] {
-  const maxLatDistance = region.latitudeDelta * REGION_REACH;
-  const maxLngDistance = region.longitudeDelta * REGION_REACH;
+  const maxLatDistance = region.latitudeDelta * MAX_OFFSET_FACTOR;
+  const maxLngDistance = region.longitudeDelta * MAX_OFFSET_FACTOR;
   return pins.filter(({lat, lng}) => {
     const lngDistance = Math.abs(lng - region.longitude) % 360;
     return (

@@ -8,12 +8,12 @@ export const COUNTED_OUTCOMES = ['ok', 'failed', 'invalid'] as const;
 export type CountedOutcome = (typeof COUNTED_OUTCOMES)[number];
 export type OutcomeCounts = Record<`${CountedOutcome}Count`, number>;
 
-type Verdict = Pick<Weld, 'result'> & Partial<Pick<Weld, 'status'>>;
+type OutcomeFields = Pick<Weld, 'result'> & Partial<Pick<Weld, 'status'>>;
 
 export const MAX_GOOD_ACCURACY_M = 25;
 
 /** An invalidation overrides the unit's result. */
-export function getOutcome({result, status}: Verdict): Outcome {
+export function getOutcome({result, status}: OutcomeFields): Outcome {
   return status === 'invalid' ? 'invalid' : result;
 }
 
@@ -22,7 +22,7 @@ export function toCountedOutcome(outcome: Outcome): CountedOutcome {
   return outcome === 'aborted' ? 'failed' : outcome;
 }
 
-export function getCountedOutcome(weld: Verdict): CountedOutcome {
+export function getCountedOutcome(weld: OutcomeFields): CountedOutcome {
   return toCountedOutcome(getOutcome(weld));
 }
 

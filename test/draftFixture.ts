@@ -17,13 +17,13 @@ import {createTestEnvironment, type TestEnvironment} from './testEnvironment';
 
 export const OTHER_UNIT = {name: 'Van 1', serial: 'EF-20388', lastWeldNo: 1247};
 
-/** Starts the real services without a screen. Pass an `environment` again for a restart. */
+/** Starts the real services without a screen. Pass `existingEnvironment` for a restart. */
 export async function startDraftFixture(
-  environment?: TestEnvironment,
+  existingEnvironment?: TestEnvironment,
   userId?: string,
 ) {
-  const used = environment ?? (await createOfflineEnvironment());
-  const {backend, clock, device} = used;
+  const environment = existingEnvironment ?? (await createOfflineEnvironment());
+  const {backend, clock, device} = environment;
   const services = createServices({
     device,
     createApi: backend.createApi,
@@ -31,7 +31,10 @@ export async function startDraftFixture(
   });
   const stopServices = services.start();
   await flushPromises();
-  const userServices = createUserServices(services, userId ?? used.user.id);
+  const userServices = createUserServices(
+    services,
+    userId ?? environment.user.id,
+  );
   await userServices.load();
   const stopUserServices = userServices.start();
   const {draft: draftService, sync} = userServices;
@@ -39,7 +42,7 @@ export async function startDraftFixture(
   await flushPromises();
 
   const fixture = {
-    ...used,
+    ...environment,
     draftService,
     services,
     sync,

@@ -54,7 +54,7 @@ function QueueItemRow({item}: {item: QueueItem}) {
                 ? t('sync.retryPhoto', {photoNo, weldNo})
                 : t('sync.retryWeld', {weldNo})
             }
-            onPress={() => sync.retry(entry.id)}
+            onPress={() => sync.retryWeld(entry.id)}
           />
         )
       }

@@ -33,7 +33,7 @@ export function RecoveryActions({
   const {sync} = useUserServices();
   const [isConfirming, setConfirming] = useState(false);
   const share = useMutation({mutationFn: () => sync.shareWeld(weldId)});
-  const discard = useMutation({mutationFn: () => sync.discard(weldId)});
+  const discard = useMutation({mutationFn: () => sync.discardWeld(weldId)});
 
   return (
     <Card tone="failed" style={styles.card}>

@@ -14,11 +14,12 @@ let peripheral;
 
 const createTransport = (status = 'granted') =>
   createBluetoothTransport({checkPermission: async () => status});
-const connect = () => createTransport().connect('AA', 'service', 5000);
+const connectPeripheral = () =>
+  createTransport().connect('AA', 'service', 5000);
 
-async function subscribe() {
+async function subscribeToStatus() {
   const onNotification = jest.fn();
-  (await connect()).subscribe('status', onNotification);
+  (await connectPeripheral()).subscribe('status', onNotification);
   const emit = peripheral.monitorCharacteristicForService.mock.lastCall[2];
   return {onNotification, emit};
 }
@@ -88,7 +89,7 @@ test('does not connect after the permission was revoked', async () => {
 });
 
 test('writes bytes above 0x7f unchanged', async () => {
-  const connection = await connect();
+  const connection = await connectPeripheral();
 
   await connection.write('request', Uint8Array.of(0x00, 0x80, 0xff));
 
@@ -98,7 +99,7 @@ test('writes bytes above 0x7f unchanged', async () => {
 });
 
 test('delivers a notification as bytes', async () => {
-  const {onNotification, emit} = await subscribe();
+  const {onNotification, emit} = await subscribeToStatus();
 
   emit(null, {value: 'AID/'});
 
@@ -106,7 +107,7 @@ test('delivers a notification as bytes', async () => {
 });
 
 test('drops the link when notifications fail', async () => {
-  const {emit} = await subscribe();
+  const {emit} = await subscribeToStatus();
 
   emit({errorCode: BleErrorCode.CharacteristicNotifyChangeFailed}, null);
 
@@ -114,7 +115,7 @@ test('drops the link when notifications fail', async () => {
 });
 
 test('keeps the link when a subscription is cancelled', async () => {
-  const {emit} = await subscribe();
+  const {emit} = await subscribeToStatus();
 
   emit({errorCode: BleErrorCode.OperationCancelled}, null);
 
@@ -123,7 +124,7 @@ test('keeps the link when a subscription is cancelled', async () => {
 
 test('cancels the attempt when service discovery exceeds the timeout', async () => {
   peripheral.discoverAllServicesAndCharacteristics = neverResolve;
-  const result = connect().catch(error => error);
+  const result = connectPeripheral().catch(error => error);
 
   await jest.advanceTimersByTimeAsync(5000);
 
@@ -132,7 +133,7 @@ test('cancels the attempt when service discovery exceeds the timeout', async () 
 });
 
 test('keeps an established link after the timeout has passed', async () => {
-  await connect();
+  await connectPeripheral();
 
   await jest.advanceTimersByTimeAsync(5000);
 

@@ -151,13 +151,15 @@ export function createBluetoothTransport(
           timeoutMs,
         );
       });
-      const limit = <Result>(step: Promise<Result>) =>
+      const raceTimeout = <Result>(step: Promise<Result>) =>
         Promise.race([step, timeout]);
 
       try {
-        await limit(waitUntilStateSettles(manager));
-        const peripheral = await limit(manager.connectToDevice(peripheralId));
-        await limit(peripheral.discoverAllServicesAndCharacteristics());
+        await raceTimeout(waitUntilStateSettles(manager));
+        const peripheral = await raceTimeout(
+          manager.connectToDevice(peripheralId),
+        );
+        await raceTimeout(peripheral.discoverAllServicesAndCharacteristics());
         return createConnection(manager, peripheral, serviceUuid);
       } catch (error) {
         // iOS keeps an unanswered attempt pending until it is cancelled.

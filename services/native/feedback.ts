@@ -20,15 +20,15 @@ export const haptics: Haptics = {
 
 export function createScreenLock(): ScreenLock {
   // The native flag is a boolean, so only the last release may clear it.
-  const holders = new Set<symbol>();
+  const locks = new Set<symbol>();
   return {
     keepAwake() {
-      const holder = Symbol();
-      holders.add(holder);
+      const lock = Symbol();
+      locks.add(lock);
       activateKeepAwake();
       return () => {
-        holders.delete(holder);
-        if (holders.size === 0) {
+        locks.delete(lock);
+        if (locks.size === 0) {
           deactivateKeepAwake();
         }
       };

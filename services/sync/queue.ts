@@ -45,7 +45,7 @@ export function createQueue(
     unreadableIds: [],
     hasLoadFailed: false,
   }));
-  // Keeps a concurrent load from reviving a weld that has just been removed.
+  // Keeps a concurrent load from restoring a weld that has just been removed.
   const removedIds = new Set<string>();
 
   const getEntry = (weldId: string) =>
@@ -66,7 +66,7 @@ export function createQueue(
     });
   }
 
-  function forgetEntry(weldId: string) {
+  function removeFromStore(weldId: string) {
     removedIds.add(weldId);
     store.setState(({entries, unreadableIds}) => ({
       entries: entries.filter(entry => entry.id !== weldId),
@@ -149,13 +149,13 @@ export function createQueue(
       } catch {
         crashReporter.reportFailure('storage', 'queue_cleanup');
       }
-      forgetEntry(id);
+      removeFromStore(id);
     },
 
     async discardEntry(weldId) {
       const photos = getEntry(weldId)?.photos ?? [];
       await storage.removeEntry(weldId);
-      forgetEntry(weldId);
+      removeFromStore(weldId);
       await Promise.all(
         photos.map(photo => files.deleteFile(getQueuedPhotoFile(photo))),
       ).catch(() => crashReporter.reportFailure('storage', 'queue_cleanup'));

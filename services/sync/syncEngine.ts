@@ -32,12 +32,12 @@ export interface SyncEngine {
   hasWeld(weldId: string): boolean;
   watchOutcomes(listener: (outcome: SyncOutcome) => void): Unsubscribe;
   /** Retries the record and the photos of a weld, rejected ones included. */
-  retry(weldId: string): void;
+  retryWeld(weldId: string): void;
   retryAll(): Promise<void>;
   /** Opens the share sheet with the record as JSON and the photos. */
   shareWeld(weldId: string): Promise<void>;
   /** Deletes a weld and its photos from the phone. Confirm first. */
-  discard(weldId: string): Promise<void>;
+  discardWeld(weldId: string): Promise<void>;
   discardAll(): Promise<void>;
 }
 
@@ -140,7 +140,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
         }
       }),
 
-    retry(weldId) {
+    retryWeld(weldId) {
       uploader.resetUploads(
         item => item.entry.id === weldId && isRetryable(item),
       );
@@ -162,7 +162,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       await device.shareSheet.shareFiles(sharedFiles);
     },
 
-    discard: queue.discardEntry,
+    discardWeld: queue.discardEntry,
 
     async discardAll() {
       for (const weldId of await storage.listWeldIds()) {

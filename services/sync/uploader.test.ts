@@ -164,7 +164,7 @@ describe('after a transient failure', () => {
       'a return to the foreground',
       () => phone.device.appLifecycle.setForeground(true),
     ],
-    ['Retry', weld => phone.sync.retry(weld.id)],
+    ['Retry', weld => phone.sync.retryWeld(weld.id)],
     ['Retry all', () => phone.sync.retryAll()],
   ])('attempts at once on %s', async (_, trigger) => {
     phone.server.setFaults(() => UNAVAILABLE);
@@ -280,7 +280,7 @@ describe('after a rejection', () => {
     const weld = await phone.saveWeld();
     phone.server.clearFaults();
 
-    phone.sync.retry(weld.id);
+    phone.sync.retryWeld(weld.id);
     await flushPromises();
 
     expect(phone.server.readWeld(weld.id).receivedPhotoCount).toBe(1);
@@ -304,7 +304,7 @@ describe('after a rejection', () => {
     phone.server.clearFaults();
     phone.server.welds.clear();
 
-    phone.sync.retry(weld.id);
+    phone.sync.retryWeld(weld.id);
     await flushPromises();
 
     expect(phone.server.readWeld(weld.id).receivedPhotoCount).toBe(1);
@@ -320,7 +320,7 @@ describe('after a rejection', () => {
     phone.server.clearFaults();
     phone.server.photos.clear();
 
-    phone.sync.retry(weld.id);
+    phone.sync.retryWeld(weld.id);
     await flushPromises();
 
     expect(phone.server.readWeld(weld.id).receivedPhotoCount).toBe(2);
@@ -343,7 +343,7 @@ describe('after a rejection', () => {
     phone.server.setFaults(() => COMPLETED);
     const weld = await phone.saveWeld();
 
-    await phone.sync.discard(weld.id);
+    await phone.sync.discardWeld(weld.id);
     await phone.restartApp();
 
     expect(phone.getEntries()).toEqual([]);

@@ -30,7 +30,7 @@ const MAX_PHOTO_REQUEST_COUNT = 2;
 export type SyncOutcome = {
   syncedWeldCount: number;
   rejectedItemCount: number;
-  /** Items whose first attempt failed. Later failures are not news. */
+  /** Items whose first attempt failed. Later failures are not counted. */
   failedItemCount: number;
 };
 
@@ -104,7 +104,7 @@ export function createUploader(
   }
 
   // A fault in the caches must not hold up an upload.
-  function announceWeld(weld: Weld | WeldDetail) {
+  function publishWeld(weld: Weld | WeldDetail) {
     try {
       onWeldConfirmed(weld);
     } catch {
@@ -114,7 +114,7 @@ export function createUploader(
 
   async function sendRecord({id, input}: QueueEntry) {
     const serverWeld = await api.putWeld(id, input);
-    announceWeld(serverWeld);
+    publishWeld(serverWeld);
     updateEntry(id, entry => applyServerWeld(entry, serverWeld));
   }
 
@@ -149,7 +149,8 @@ export function createUploader(
 
   function recordFailure(item: QueueItem, error: unknown) {
     const entry = queue.getEntry(item.entry.id);
-    const upload = entry && getItems(entry).find(i => i.id === item.id)?.upload;
+    const upload =
+      entry && getItems(entry).find(({id}) => id === item.id)?.upload;
     if (upload?.state !== 'uploading') {
       return;
     }
@@ -200,7 +201,7 @@ export function createUploader(
     // Removal moves the photos to the cache, which a sign-out has just cleared.
     if (!isStopped) {
       if (weld) {
-        announceWeld(weld);
+        publishWeld(weld);
       }
       await queue.removeSyncedEntry(entry);
       outcome.syncedWeldCount++;
@@ -246,8 +247,10 @@ export function createUploader(
       hasMore = startNextRequest();
     }
     if (countRequests() === 0) {
-      const hasNews = Object.values(outcome).some(count => count > 0);
-      const lastOutcome = hasNews ? outcome : activity.getState().lastOutcome;
+      const hasOutcome = Object.values(outcome).some(count => count > 0);
+      const lastOutcome = hasOutcome
+        ? outcome
+        : activity.getState().lastOutcome;
       outcome = createOutcome();
       activity.setState({sentItemCount: 0, lastOutcome});
     }
@@ -274,8 +277,8 @@ export function createUploader(
     startUploads();
   }
 
-  function setEnabled(next: boolean) {
-    isEnabled = next;
+  function setEnabled(newIsEnabled: boolean) {
+    isEnabled = newIsEnabled;
     isStopped = false;
     resetUploads(({upload}) => 'failureCount' in upload);
   }

@@ -106,11 +106,11 @@ export class UnitDriver {
         if (bluetooth !== 'on' && this.link) {
           this.handleLinkLoss('link_lost');
         }
-        this.supervise();
+        this.superviseLink();
       }),
       this.device.appLifecycle.watchForeground(isForeground => {
         if (isForeground) {
-          this.supervise();
+          this.superviseLink();
         }
       }),
     ];
@@ -122,7 +122,7 @@ export class UnitDriver {
       const unit = await readPairedUnit(this.device.storage);
       if (unit && !this.store.getState().unit) {
         this.store.setState({unit, connection: {phase: 'reconnecting'}});
-        this.supervise();
+        this.superviseLink();
       }
     } catch {
       this.device.crashReporter.reportFailure('storage', 'paired_unit_read');
@@ -130,13 +130,13 @@ export class UnitDriver {
   }
 
   /** Polling the status covers a lost notification and detects a silent unit. */
-  private supervise(): void {
+  private superviseLink(): void {
     this.cancelSupervision?.();
     if (this.referenceCount === 0) {
       return;
     }
     this.cancelSupervision = this.device.clock.setTimer(
-      () => this.supervise(),
+      () => this.superviseLink(),
       SUPERVISION_INTERVAL_MS,
     );
     const {bluetooth, unit, connection} = this.store.getState();
@@ -175,7 +175,7 @@ export class UnitDriver {
           unit: {...unit, serial},
           connection: {phase: 'connected', link, serial, status},
         });
-        await this.rememberUnit(unit, serial);
+        await this.storePairedUnit(unit, serial);
       }
     } catch (error) {
       if (this.activeAttempt === attempt) {
@@ -205,7 +205,7 @@ export class UnitDriver {
     }
   }
 
-  private async rememberUnit(
+  private async storePairedUnit(
     {peripheralId, name}: UnitIdentity,
     serial: string,
   ): Promise<void> {

@@ -16,7 +16,7 @@ import {captureWeld} from '../factories';
 import {createFakeCrashReporter} from '../fakes/fakeCrashReporter';
 import {createFakeFileStore, createFakeFileTransfer} from '../fakes/fakeFiles';
 import {createFakeSecureStorage, createFakeStorage} from '../fakes/fakeStorage';
-import {API_URL, createUniqueEmail} from './support/account';
+import {API_URL, createUniqueEmail} from './support/Account';
 import {captureSignInCode} from './support/mailbox';
 
 type Backend = {

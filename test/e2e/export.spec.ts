@@ -1,4 +1,4 @@
-import {getData} from './support/account';
+import {getData} from './support/Account';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/Phone';
 

@@ -1,5 +1,5 @@
 import type {Project} from '../../models/api';
-import type {Account} from './support/account';
+import type {Account} from './support/Account';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/Phone';
 import {Wizard} from './support/Wizard';

@@ -1,4 +1,4 @@
-import {Account} from './support/account';
+import {Account} from './support/Account';
 import {expect, test} from './support/fixtures';
 import {captureInviteLink} from './support/mailbox';
 

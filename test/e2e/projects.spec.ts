@@ -1,4 +1,4 @@
-import {createUniqueEmail} from './support/account';
+import {createUniqueEmail} from './support/Account';
 import {expect, test} from './support/fixtures';
 
 test('acceptance 1: a new account sees the empty state with Create project', async ({

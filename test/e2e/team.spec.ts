@@ -1,4 +1,4 @@
-import {type Account, createUniqueEmail, getData} from './support/account';
+import {type Account, createUniqueEmail, getData} from './support/Account';
 import {expect, test} from './support/fixtures';
 import {captureInviteLink} from './support/mailbox';
 import type {Phone} from './support/Phone';

@@ -172,7 +172,7 @@ export class FakeBluetooth implements BluetoothTransport {
       return () => {};
     }
     const subscriptions = this.units.map(unit => {
-      const advertise = () => {
+      const sendAdvertisement = () => {
         if (serviceUuid === SERVICE_UUID && unit.store.getState().isInRange) {
           const {name, serial, rssi = -58} = unit.options;
           const data = [...TEST_COMPANY_ID, ...encodeAscii(serial)];
@@ -184,8 +184,8 @@ export class FakeBluetooth implements BluetoothTransport {
           });
         }
       };
-      advertise();
-      return unit.store.subscribe(advertise);
+      sendAdvertisement();
+      return unit.store.subscribe(sendAdvertisement);
     });
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }

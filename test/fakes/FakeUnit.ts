@@ -42,7 +42,7 @@ export type FakeUnitState = {
   isInRange: boolean;
 };
 
-/** A welding unit's behaviour. `FakeBluetooth` puts it on the air. */
+/** A welding unit's behaviour. `FakeBluetooth` exposes it as a peripheral. */
 export class FakeUnit {
   readonly options: FakeUnitOptions;
   readonly store;

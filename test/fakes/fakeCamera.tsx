@@ -11,12 +11,12 @@ import {createListeners} from './listeners';
 export function createFakeCamera() {
   const frameListeners = createListeners<ScannedCode[]>();
   let isAvailable = true;
-  let isTorchLit = false;
+  let lastIsTorchOn = false;
   let captureCount = 0;
 
   function useCameraHardware(isTorchOn: boolean, onUnavailable: () => void) {
     useEffect(() => {
-      isTorchLit = isTorchOn;
+      lastIsTorchOn = isTorchOn;
     }, [isTorchOn]);
     useEffect(() => {
       if (!isAvailable) {
@@ -55,6 +55,6 @@ export function createFakeCamera() {
     setAvailable(newIsAvailable: boolean) {
       isAvailable = newIsAvailable;
     },
-    getIsTorchOn: () => isTorchLit,
+    getIsTorchOn: () => lastIsTorchOn,
   };
 }

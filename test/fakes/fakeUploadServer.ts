@@ -41,7 +41,7 @@ export function createFakeUploadServer(getTimeMs: () => number) {
     refreshToken: userId,
   });
 
-  function authorize(
+  function authorizeRequest(
     header: string | null | undefined,
     handle: (userId: string) => Reply,
   ) {
@@ -69,10 +69,10 @@ export function createFakeUploadServer(getTimeMs: () => number) {
     return createReply({...readWeld(id)});
   }
 
-  /** A request with the fault `hang` stays open until `timeout` rejects. */
+  /** A request with the fault `hang` stays open until `waitForTimeout` rejects. */
   async function receiveRequest(
     request: ReceivedRequest,
-    timeout: () => Promise<never>,
+    waitForTimeout: () => Promise<never>,
     handle: () => Reply,
   ): Promise<Reply> {
     requests.push(request);
@@ -81,7 +81,7 @@ export function createFakeUploadServer(getTimeMs: () => number) {
       case undefined:
         return handle();
       case 'hang':
-        return timeout();
+        return waitForTimeout();
       case 'lostResponse':
         handle();
         throw new TypeError('Network request failed');
@@ -101,7 +101,7 @@ export function createFakeUploadServer(getTimeMs: () => number) {
   async function routeRequest(request: Request): Promise<Reply> {
     const [, resource, id = ''] = new URL(request.url).pathname.split('/');
     const body = JSON.parse((await request.text()) || '{}');
-    const timeout = () =>
+    const waitForTimeout = () =>
       new Promise<never>((_, reject) =>
         request.signal.addEventListener('abort', () =>
           reject(new Error('Aborted')),
@@ -111,8 +111,8 @@ export function createFakeUploadServer(getTimeMs: () => number) {
       route: Route,
       handle: (userId: string) => Reply,
     ) =>
-      receiveRequest({route, id}, timeout, () =>
-        authorize(request.headers.get('Authorization'), handle),
+      receiveRequest({route, id}, waitForTimeout, () =>
+        authorizeRequest(request.headers.get('Authorization'), handle),
       );
 
     if (resource === 'welds' && request.method === 'PUT') {
@@ -124,7 +124,7 @@ export function createFakeUploadServer(getTimeMs: () => number) {
       );
     }
     if (id === 'refresh') {
-      return receiveRequest({route: 'refresh', id}, timeout, () =>
+      return receiveRequest({route: 'refresh', id}, waitForTimeout, () =>
         revokedUserIds.has(body.refreshToken)
           ? createError(401, 'invalid_token')
           : createReply(createTokens(body.refreshToken)),
@@ -173,12 +173,12 @@ export function createFakeUploadServer(getTimeMs: () => number) {
     receivePhoto(
       {url, fields, headers}: UploadRequest,
       content: string | null,
-      timeout: () => Promise<never>,
+      waitForTimeout: () => Promise<never>,
     ) {
       const weldId = url.split('/').at(-2) ?? '';
       const id = fields.id ?? '';
-      return receiveRequest({route: 'photo', id}, timeout, () =>
-        authorize(headers.Authorization, userId => {
+      return receiveRequest({route: 'photo', id}, waitForTimeout, () =>
+        authorizeRequest(headers.Authorization, userId => {
           if (welds.get(weldId)?.welderId !== userId) {
             return createError(403, 'not_weld_author');
           }

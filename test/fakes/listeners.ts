@@ -6,10 +6,10 @@ export function createListeners<Value>() {
   return {
     addListener(listener: (value: Value) => void): Unsubscribe {
       // The wrapper lets the same function subscribe twice.
-      const entry = (value: Value) => listener(value);
-      listeners.add(entry);
+      const forwardValue = (value: Value) => listener(value);
+      listeners.add(forwardValue);
       return () => {
-        listeners.delete(entry);
+        listeners.delete(forwardValue);
       };
     },
     emitValue(value: Value) {

@@ -52,14 +52,14 @@ export function createMemoryWeldsApi(
 
   function addWeld(id: string, input: WeldInput, user: User): Weld {
     requireWeldingAccess(input.projectId, user);
-    const sibling = state.welds.find(
+    const weldWithSameBarcode = state.welds.find(
       ({projectId, barcode}) =>
         projectId === input.projectId && barcode === input.barcode,
     );
     const weld: Weld = {
       ...input,
       id,
-      componentId: sibling?.componentId ?? createUuid(),
+      componentId: weldWithSameBarcode?.componentId ?? createUuid(),
       welderId: user.id,
       welderName: user.displayName,
       status: 'valid',

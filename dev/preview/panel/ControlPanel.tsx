@@ -5,7 +5,7 @@ import {MailSection} from './MailSection';
 import {PermissionsSection} from './PermissionsSection';
 import {PhoneSection} from './PhoneSection';
 import {SharedFilesSection} from './SharedFilesSection';
-import {SurroundingsSection} from './SurroundingsSection';
+import {ReceptionSection} from './ReceptionSection';
 import {UnitSection} from './UnitSection';
 
 type Props = {backend: Backend; loginError: Error | null};
@@ -22,7 +22,7 @@ export function ControlPanel({backend, loginError}: Props) {
         <MailSection backend={backend} />
         <BarcodeSection />
         <UnitSection />
-        <SurroundingsSection />
+        <ReceptionSection />
         <PermissionsSection />
         <PhoneSection />
         <SharedFilesSection />

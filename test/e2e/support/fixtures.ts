@@ -1,7 +1,7 @@
 import {test as base, expect, type Page} from '@playwright/test';
 
 import type {Project} from '../../../models/api';
-import {Account} from './account';
+import {Account} from './Account';
 import {Phone} from './Phone';
 
 type Fixtures = {

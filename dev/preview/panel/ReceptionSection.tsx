@@ -7,7 +7,7 @@ function moveNorth() {
   useSimulation.setState(({lat}) => ({lat: lat + DEGREES_PER_12_M}));
 }
 
-export function SurroundingsSection() {
+export function ReceptionSection() {
   const {lat, lng} = useSimulation();
 
   return (
