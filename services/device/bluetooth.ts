@@ -31,7 +31,7 @@ export interface BluetoothTransport {
     onAdvertisement: (advertisement: Advertisement) => void,
     onError: (error: Error) => void,
   ): Unsubscribe;
-  /** Rejects if the peripheral does not answer within `timeoutMs`. */
+  /** Needs the Bluetooth permission. Rejects if the peripheral does not answer within `timeoutMs`. */
   connect(
     peripheralId: string,
     serviceUuid: string,

@@ -11,7 +11,6 @@ import type {
   BluetoothState,
   BluetoothTransport,
 } from '../device/bluetooth';
-import type {Permissions} from '../device/permissions';
 
 // Hermes provides both, but React Native's types do not declare them.
 declare function atob(base64: string): string;
@@ -88,9 +87,7 @@ function createConnection(
   };
 }
 
-export function createBluetoothTransport(
-  permissions: Permissions,
-): BluetoothTransport {
+export function createBluetoothTransport(): BluetoothTransport {
   let sharedManager: BleManager | undefined;
   // iOS shows its Bluetooth prompt as soon as a manager exists.
   const getManager = () => (sharedManager ??= new BleManager());
@@ -136,12 +133,6 @@ export function createBluetoothTransport(
     },
 
     async connect(peripheralId, serviceUuid, timeoutMs) {
-      // A reconnect may follow a revoked permission, for which Android throws a SecurityException.
-      const status = await permissions.checkPermission('bluetooth');
-      if (status !== 'granted') {
-        throw new Error(`Bluetooth permission is ${status}, expected granted`);
-      }
-
       const manager = getManager();
       // The library's own timeout option does not cover service discovery.
       let timerId: ReturnType<typeof setTimeout> | undefined;

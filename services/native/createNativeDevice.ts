@@ -26,7 +26,7 @@ export function createNativeDevice(configuration: BuildConfiguration): Device {
     appLifecycle,
     backButton,
     backgroundWork,
-    bluetooth: createBluetoothTransport(permissions),
+    bluetooth: createBluetoothTransport(),
     clock: systemClock,
     connectivity: createConnectivity(configuration.apiUrl),
     crashReporter: createCrashReporter(configuration.hasFirebase),
