@@ -4,7 +4,6 @@ type Schemas = components['schemas'];
 
 export type CompletionCheck = Schemas['CompletionCheck'];
 export type Component = Schemas['Component'];
-export type ComponentPage = Schemas['ComponentPage'];
 export type ComponentType = WeldInput['componentType'];
 export type DayCount = Schemas['DayCount'];
 export type DeletionCheck = Schemas['DeletionCheck'];

@@ -3,6 +3,7 @@ import {ApiError} from '../../services/api/ApiError';
 import {createAuthorizer} from '../../services/api/authorizer';
 import {type Clock, systemClock} from '../../services/device/clock';
 import type {FileRef} from '../../services/device/files';
+import {type NetworkMode, waitForNetwork} from '../networkMode';
 import {createMemoryAuthApi, refreshSession} from './endpoints/auth';
 import {createMemoryDeletionApi} from './endpoints/deletion';
 import {createMemoryExportsApi} from './endpoints/exports';
@@ -13,17 +14,6 @@ import {createMemoryUsersApi} from './endpoints/users';
 import {createMemoryWeldsApi} from './endpoints/welds';
 import type {MemoryServer, ProjectEvent} from './memoryServer';
 import {createMemoryState, type MemoryState} from './memoryState';
-
-export const SLOW_RESPONSE_MS = 3_000;
-const STALL_CHECK_INTERVAL_MS = 100;
-
-/** `stalled` holds requests until the mode changes. `refusing` answers them with 503. */
-export type NetworkMode =
-  | 'online'
-  | 'slow'
-  | 'stalled'
-  | 'offline'
-  | 'refusing';
 
 export type MemoryBackendOptions = {
   state?: MemoryState;
@@ -50,16 +40,8 @@ export function createMemoryBackend({
   const eventListeners = new Set<EventListener>();
   let networkMode: NetworkMode = 'online';
 
-  const waitFor = (durationMs: number) =>
-    new Promise<void>(resolve => clock.setTimer(resolve, durationMs));
-
   async function handleAnonymously<Result>(handler: () => Result) {
-    while (networkMode === 'stalled') {
-      await waitFor(STALL_CHECK_INTERVAL_MS);
-    }
-    if (networkMode === 'slow') {
-      await waitFor(SLOW_RESPONSE_MS);
-    }
+    await waitForNetwork(() => networkMode, clock);
     if (networkMode === 'offline') {
       throw new ApiError('network');
     }
@@ -91,7 +73,6 @@ export function createMemoryBackend({
     const server: MemoryServer = {
       state,
       context,
-      authorizer,
       getTimestamp: () => new Date(clock.getTimeMs()).toISOString(),
       handle: handler =>
         authorizer.runAuthorized(token =>
@@ -129,5 +110,3 @@ export function createMemoryBackend({
     },
   };
 }
-
-export type MemoryBackend = ReturnType<typeof createMemoryBackend>;

@@ -1,7 +1,6 @@
 import type {Page, Role, User, Weld} from '../../models/api';
 import type {ApiContext} from '../../services/api/Api';
 import {ApiError} from '../../services/api/ApiError';
-import type {Authorizer} from '../../services/api/authorizer';
 import type {MemoryState, StoredProject} from './memoryState';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -15,7 +14,6 @@ export type ProjectEvent =
 export type MemoryServer = {
   state: MemoryState;
   context: ApiContext;
-  authorizer: Authorizer;
   getTimestamp(): string;
   /** Runs `handler` as the signed-in user, through the simulated network. */
   handle<Result>(handler: (user: User) => Result): Promise<Result>;
@@ -61,7 +59,7 @@ export function requireWritableProject(
 /** The cursor is the id of the last item of the previous page. */
 export function paginate<Item extends {id: string}>(
   items: Item[],
-  {cursor, limit}: {cursor?: string | null; limit?: number},
+  {cursor, limit}: {cursor?: string; limit?: number},
 ): Page<Item> {
   const start = items.findIndex(({id}) => id === cursor) + 1;
   const end = start + (limit ?? DEFAULT_PAGE_SIZE);

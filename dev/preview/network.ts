@@ -1,10 +1,6 @@
+import {systemClock} from '../../services/device/clock';
+import {waitForNetwork} from '../networkMode';
 import {useSimulation, watchSimulation} from './simulation';
-
-const SLOW_DELAY_MS = 2500;
-const STALL_CHECK_INTERVAL_MS = 100;
-
-const waitFor = (durationMs: number) =>
-  new Promise(resolve => setTimeout(resolve, durationMs));
 
 /** Subjects this window's requests below `apiUrl` to the simulated network mode. */
 export function installNetworkSimulation(apiUrl: string) {
@@ -13,18 +9,13 @@ export function installNetworkSimulation(apiUrl: string) {
   window.fetch = async (input, init) => {
     const url = input instanceof Request ? input.url : String(input);
     if (url.startsWith(apiUrl)) {
-      while (useSimulation.getState().network === 'stalled') {
-        await waitFor(STALL_CHECK_INTERVAL_MS);
-      }
+      await waitForNetwork(() => useSimulation.getState().network, systemClock);
       const {network} = useSimulation.getState();
       if (network === 'offline') {
         throw new TypeError('Network request failed');
       }
       if (network === 'refusing') {
         return new Response('Service Unavailable', {status: 503});
-      }
-      if (network === 'slow') {
-        await waitFor(SLOW_DELAY_MS);
       }
     }
     return browserFetch(input, init);

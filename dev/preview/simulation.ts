@@ -5,13 +5,8 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '../../services/device/permissions';
+import type {NetworkMode} from '../networkMode';
 
-export type NetworkMode =
-  | 'online'
-  | 'slow'
-  | 'stalled'
-  | 'offline'
-  | 'refusing';
 export type GpsMode = 'accurate' | 'inaccurate' | 'noFix' | 'off';
 
 export type Simulation = Record<PermissionName, PermissionStatus> & {

@@ -4,39 +4,19 @@ import type {
   StatisticsGroup,
   Weld,
 } from '../../../models/api';
-import {matchesCode} from '../../../models/weldList';
-import type {
-  ComponentListQuery,
-  WeldListQuery,
-  WeldsApi,
-} from '../../../services/api/endpoints/welds';
+import {toCalendarDate} from '../../../models/calendar';
+import {fillDays} from '../../../models/dayCounts';
+import {getOutcome} from '../../../models/weld';
+import {countOutcomes, matchesFilter} from '../../../models/weldList';
+import type {WeldsApi} from '../../../services/api/endpoints/welds';
 import {type MemoryServer, paginate, requireProject} from '../memoryServer';
 
-const DAY_MS = 86_400_000;
 const SUMMARY_DAY_COUNT = 7;
 
 type WeldReports = Pick<
   WeldsApi,
   'getPins' | 'getStatistics' | 'getSummary' | 'listComponents' | 'listWelds'
 >;
-
-const getPinOutcome = ({result, status}: Weld) =>
-  status === 'invalid' ? 'invalid' : result;
-
-function getCountedOutcome(weld: Weld) {
-  const outcome = getPinOutcome(weld);
-  return outcome === 'aborted' ? 'failed' : outcome;
-}
-
-function countOutcomes(welds: Weld[]) {
-  const countOutcome = (outcome: string) =>
-    welds.filter(weld => getCountedOutcome(weld) === outcome).length;
-  return {
-    okCount: countOutcome('ok'),
-    failedCount: countOutcome('failed'),
-    invalidCount: countOutcome('invalid'),
-  };
-}
 
 function groupWelds<Key>(welds: Weld[], getKey: (weld: Weld) => Key) {
   const groups = new Map<Key, [Weld, ...Weld[]]>();
@@ -49,41 +29,13 @@ function groupWelds<Key>(welds: Weld[], getKey: (weld: Weld) => Key) {
   return groups;
 }
 
-function matchesWeld(weld: Weld, query: WeldListQuery): boolean {
-  if (
-    query.traceabilityCode &&
-    !matchesCode(weld.traceabilityCode, query.traceabilityCode)
-  ) {
-    return false;
-  }
-  return [
-    [query.outcome, getCountedOutcome(weld)],
-    [query.componentId, weld.componentId],
-    [query.welderId, weld.welderId],
-    [query.componentType, weld.componentType],
-    [query.diameterMm, weld.diameterMm],
-    [query.unitSerial, weld.unitSerial],
-    [query.hasPosition, weld.lat !== null],
-  ].every(([expected, actual]) => (expected ?? actual) === actual);
-}
-
-function matchesSearch(weld: Weld, query: ComponentListQuery): boolean {
-  const types = query.componentType ?? [];
-  const search = query.search?.toLowerCase();
-  if (!search) {
-    return types.length === 0 || types.includes(weld.componentType);
-  }
-  return (
-    types.includes(weld.componentType) ||
-    [weld.barcode, weld.traceabilityCode].some(code =>
-      code?.toLowerCase().includes(search),
-    )
-  );
-}
-
-function findComponents(welds: Weld[], query: ComponentListQuery): Component[] {
+function findComponents(welds: Weld[], search = ''): Component[] {
+  const matchesSearch = ({barcode, traceabilityCode}: Weld) =>
+    [barcode, traceabilityCode].some(code =>
+      code?.toLowerCase().includes(search.toLowerCase()),
+    );
   return [...groupWelds(welds, weld => weld.componentId)]
-    .filter(([, group]) => group.some(weld => matchesSearch(weld, query)))
+    .filter(([, group]) => group.some(matchesSearch))
     .map(([id, group]) => {
       const [{barcode, componentType, diameterMm, manufacturerCode}] = group;
       const product = {barcode, componentType, diameterMm, manufacturerCode};
@@ -91,13 +43,10 @@ function findComponents(welds: Weld[], query: ComponentListQuery): Component[] {
     });
 }
 
-// The `en-CA` locale formats a date as yyyy-MM-dd.
-const createDateFormat = (timeZone: string) =>
-  new Intl.DateTimeFormat('en-CA', {timeZone});
-
 function countDays(welds: Weld[], timeZone: string): DayCount[] {
-  const {format} = createDateFormat(timeZone);
-  return [...groupWelds(welds, weld => format(Date.parse(weld.startedAt)))]
+  return [
+    ...groupWelds(welds, weld => toCalendarDate(weld.startedAt, timeZone)),
+  ]
     .map(([date, group]) => {
       const {okCount, failedCount} = countOutcomes(group);
       return {date, okCount, failedCount};
@@ -141,27 +90,14 @@ export function createMemoryWeldReports({
   return {
     listWelds: (projectId, query = {}) =>
       handleReport(projectId, welds => {
-        const matches = welds.filter(weld => matchesWeld(weld, query));
+        const matches = welds.filter(weld => matchesFilter(weld, query));
         const isAscending = query.order === 'oldest';
         return paginate(isAscending ? matches.reverse() : matches, query);
       }),
     listComponents: (projectId, query = {}) =>
-      handleReport(projectId, welds => {
-        const all = findComponents(welds, query);
-        const ok = all.filter(({okCount}) => okCount > 0);
-        const failed = all.filter(({failedCount}) => failedCount > 0);
-        const invalid = all.filter(({invalidCount}) => invalidCount > 0);
-        const matches = {all, ok, failed, invalid}[query.outcome ?? 'all'];
-        return {
-          ...paginate(matches, query),
-          counts: {
-            all: all.length,
-            ok: ok.length,
-            failed: failed.length,
-            invalid: invalid.length,
-          },
-        };
-      }),
+      handleReport(projectId, welds =>
+        paginate(findComponents(welds, query.search), query),
+      ),
     getPins: projectId =>
       handleReport(projectId, welds => {
         const pins = welds.flatMap(({lat, lng, ...weld}) =>
@@ -174,7 +110,7 @@ export function createMemoryWeldReports({
           lats: pins.map(pin => pin.lat),
           lngs: pins.map(pin => pin.lng),
           accuraciesM: pins.map(pin => pin.gpsAccuracyM),
-          outcomes: pins.map(getPinOutcome),
+          outcomes: pins.map(getOutcome),
           barcodeIndexes: pins.map(pin => barcodes.indexOf(pin.barcode)),
           withoutPositionIds: welds
             .filter(({lat}) => lat === null)
@@ -183,17 +119,9 @@ export function createMemoryWeldReports({
       }),
     getSummary: projectId =>
       handleReport(projectId, (welds, timeZone) => {
-        const today = createDateFormat(timeZone).format(
-          Date.parse(getTimestamp()),
-        );
-        const counted = countDays(welds, timeZone);
-        const days = Array.from({length: SUMMARY_DAY_COUNT}, (_, index) => {
-          const timeMs = Date.parse(today) - index * DAY_MS;
-          const date = new Date(timeMs).toISOString().slice(0, 10);
-          const day = counted.find(other => other.date === date);
-          return day ?? {date, okCount: 0, failedCount: 0};
-        });
-        return {days: days.reverse()};
+        const today = toCalendarDate(getTimestamp(), timeZone);
+        const days = countDays(welds, timeZone);
+        return {days: fillDays(days, today, SUMMARY_DAY_COUNT)};
       }),
     getStatistics: projectId =>
       handleReport(projectId, (welds, timeZone) => ({

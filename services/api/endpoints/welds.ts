@@ -1,5 +1,5 @@
 import type {
-  ComponentPage,
+  Component,
   Page,
   Pins,
   ProjectSummary,
@@ -8,17 +8,12 @@ import type {
   WeldDetail,
   WeldInput,
 } from '../../../models/api';
+import type {WeldFilter} from '../../../models/weldList';
 import type {FileRef} from '../../device/files';
 import {ApiError} from '../ApiError';
 import type {HttpClient} from '../httpClient';
-import type {paths} from '../schema.generated';
 
-export type WeldListQuery = NonNullable<
-  paths['/projects/{projectId}/welds']['get']['parameters']['query']
->;
-export type ComponentListQuery = NonNullable<
-  paths['/projects/{projectId}/components']['get']['parameters']['query']
->;
+type PageQuery = {cursor?: string; limit?: number};
 
 export type PhotoUpload = {
   id: string;
@@ -35,11 +30,14 @@ export interface WeldsApi {
   getWeld(weldId: string): Promise<WeldDetail>;
   addNote(weldId: string, text: string): Promise<WeldDetail>;
   invalidateWeld(weldId: string, reason: string): Promise<WeldDetail>;
-  listWelds(projectId: string, query?: WeldListQuery): Promise<Page<Weld>>;
+  listWelds(
+    projectId: string,
+    query?: WeldFilter & PageQuery,
+  ): Promise<Page<Weld>>;
   listComponents(
     projectId: string,
-    query?: ComponentListQuery,
-  ): Promise<ComponentPage>;
+    query?: {search?: string} & PageQuery,
+  ): Promise<Page<Component>>;
   getPins(projectId: string): Promise<Pins>;
   getSummary(projectId: string): Promise<ProjectSummary>;
   getStatistics(projectId: string): Promise<Statistics>;

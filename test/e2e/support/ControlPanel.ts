@@ -1,7 +1,8 @@
 import type {Locator, Page} from '@playwright/test';
 
+import type {NetworkMode} from '../../../dev/networkMode';
 import type {SampleLabelName} from '../../../dev/preview/panel/BarcodeSection';
-import type {GpsMode, NetworkMode} from '../../../dev/preview/simulation';
+import type {GpsMode} from '../../../dev/preview/simulation';
 import type {PermissionStatus} from '../../../services/device/permissions';
 
 const FINISH_BUTTON_NAMES = {ok: 'Finish ok', failed: 'Fail', aborted: 'Abort'};
