@@ -110,7 +110,7 @@ export function isChecklistDone(draft: Draft): boolean {
   return CHECKLIST_ITEMS.every(item => draft.checkedItems.includes(item));
 }
 
-export function isStepComplete(draft: Draft, step: DraftStep): boolean {
+function isStepComplete(draft: Draft, step: DraftStep): boolean {
   switch (step) {
     case 'prepare':
       return isChecklistDone(draft);

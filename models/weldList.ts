@@ -52,11 +52,7 @@ export function matchesFilter(weld: Weld, filter: WeldFilter): boolean {
 }
 
 /** The server's order: by start time, then by id. */
-export function compareWelds(
-  first: Weld,
-  second: Weld,
-  {order}: WeldFilter,
-): number {
+function compareWelds(first: Weld, second: Weld, {order}: WeldFilter): number {
   const ascending =
     getStartMs(first) - getStartMs(second) || (first.id < second.id ? -1 : 1);
   return order === 'oldest' ? ascending : -ascending;

@@ -1,10 +1,9 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {v4 as createUuid} from 'uuid';
 
 import type {ProjectCreate, Role} from '../../models/api';
 import type {SampleAccountName} from './accounts';
 import {createSampleWelds, type SampleRoute, type SampleWeld} from './welds';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export type SampleProject = {
   input: ProjectCreate;
@@ -89,7 +88,7 @@ const SITES: Site[] = [
 /** The development database and the demo both start from these projects. */
 export function createSampleProjects(nowMs: number): SampleProject[] {
   const getPastTime = (dayCount: number) =>
-    new Date(nowMs - dayCount * DAY_MS).toISOString();
+    new Date(nowMs - dayCount * millisecondsInDay).toISOString();
 
   return SITES.map(({route, isCompleted, ...site}) => {
     const id = createUuid();

@@ -1,3 +1,4 @@
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {v4 as createUuid} from 'uuid';
 
 import type {WeldInput} from '../../models/api';
@@ -7,10 +8,8 @@ import {createRandom} from './random';
 
 export const PHOTO_VARIANT_COUNT = 6;
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const WORK_START_UTC_MS = 6.5 * 60 * MINUTE_MS;
-const WELD_INTERVAL_MS = 27 * MINUTE_MS;
+const WORK_START_UTC_MS = 6.5 * 60 * millisecondsInMinute;
+const WELD_INTERVAL_MS = 27 * millisecondsInMinute;
 const WELD_COUNT_TODAY = 7;
 const METRES_PER_DEGREE = 111_320;
 const PIPE_LENGTH_M = 12;
@@ -59,7 +58,8 @@ function listStartTimesMs(route: SampleRoute, nowMs: number): number[] {
   const timesMs: number[] = [];
   const lastFullDayOffset = Math.max(route.lastDayOffset, 1);
   for (let day = route.firstDayOffset; day >= lastFullDayOffset; day -= 1) {
-    const midnightMs = (Math.floor(nowMs / DAY_MS) - day) * DAY_MS;
+    const midnightMs =
+      (Math.floor(nowMs / millisecondsInDay) - day) * millisecondsInDay;
     const isWeekend = [0, 6].includes(new Date(midnightMs).getUTCDay());
     const weldCount = isWeekend ? 0 : 7 + Math.floor(getRandom() * 12);
     for (let index = 0; index < weldCount; index += 1) {
@@ -69,7 +69,7 @@ function listStartTimesMs(route: SampleRoute, nowMs: number): number[] {
   }
   if (route.lastDayOffset === 0) {
     for (let index = WELD_COUNT_TODAY - 1; index >= 0; index -= 1) {
-      timesMs.push(nowMs - 5 * MINUTE_MS - index * WELD_INTERVAL_MS);
+      timesMs.push(nowMs - 5 * millisecondsInMinute - index * WELD_INTERVAL_MS);
     }
   }
   return timesMs.map(timeMs => Math.floor(timeMs / 1000) * 1000);
@@ -153,7 +153,9 @@ export function createSampleWelds(
       note: age % 31 === 2 ? 'Fitting cut out and the joint redone.' : null,
       invalidReason:
         age % 83 === 5 ? 'Clamps were removed during the cooling time.' : null,
-      reviewedAt: new Date(startedAtMs + 40 * MINUTE_MS).toISOString(),
+      reviewedAt: new Date(
+        startedAtMs + 40 * millisecondsInMinute,
+      ).toISOString(),
       photos: Array.from({length: photoCount}, (_, index) => ({
         id: createUuid(),
         variant: (age + index) % PHOTO_VARIANT_COUNT,

@@ -1,3 +1,5 @@
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+
 import {buildWeldInput} from '../../models/draft';
 import {
   POSITION_TIMEOUT_MS,
@@ -8,7 +10,6 @@ import {flushPromises} from '../../test/fakes/manualClock';
 
 const JOINT = {lat: 48.5, lng: 9.1};
 const VAN = {lat: 48.501, lng: 9.101};
-const MINUTE_MS = 60_000;
 
 async function startAtWeldStep() {
   const fixture = await startDraftFixture();
@@ -44,7 +45,7 @@ it('ignores an accurate fix that is 20 minutes old', async () => {
 
   await emitFix({
     accuracyM: 3,
-    timestampMs: clock.getTimeMs() - 20 * MINUTE_MS,
+    timestampMs: clock.getTimeMs() - 20 * millisecondsInMinute,
   });
 
   expect(getDraft().position).toBeNull();
@@ -60,7 +61,7 @@ it('never stores the coordinate 0, 0', async () => {
 
 it("accepts a fix with satellite time when the phone's clock is a day ahead", async () => {
   const {clock, emitFix, getDraft, services} = await startAtWeldStep();
-  const trueTimeMs = clock.getTimeMs() - 24 * 60 * MINUTE_MS;
+  const trueTimeMs = clock.getTimeMs() - millisecondsInDay;
   services.serverClock.recordServerTime(trueTimeMs);
 
   await emitFix({...JOINT, timestampMs: trueTimeMs});
@@ -102,7 +103,7 @@ it('does not search by itself when the draft is resumed long after the weld', as
   const {clock, closeWizard, emitFix, getDraft, openWizard} =
     await startAtPositionStep();
   closeWizard();
-  clock.setTimeMs(clock.getTimeMs() + 60 * MINUTE_MS);
+  clock.setTimeMs(clock.getTimeMs() + 60 * millisecondsInMinute);
   await openWizard();
 
   await emitFix(VAN);

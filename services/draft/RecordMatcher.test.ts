@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import fc from 'fast-check';
 
 import {SAMPLE_FITTINGS} from '../../dev/samples/fittings';
@@ -12,7 +13,6 @@ import {
 import {flushPromises} from '../../test/fakes/manualClock';
 import {RESPONSE_TIMEOUT_MS} from '../welding-unit/UnitLink';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DURATION_MS = 190_000;
 
 async function startAtWeldStep() {
@@ -353,7 +353,7 @@ describe('wrong clocks', () => {
   it("times the weld and its cooling by the server when the phone's clock is a day ahead", async () => {
     const {clock, finishWeld, getDraft, services} = await startAtWeldStep();
     const trueTimeMs = clock.getTimeMs();
-    clock.setTimeMs(trueTimeMs + DAY_MS);
+    clock.setTimeMs(trueTimeMs + millisecondsInDay);
     services.serverClock.recordServerTime(trueTimeMs);
 
     await finishWeld();

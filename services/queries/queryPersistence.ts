@@ -20,7 +20,7 @@ const FORMAT_VERSION = 1;
 export const WRITE_DELAY_MS = 1_000;
 /** A larger query waits longer, so that a run of uploads does not serialize all pins every second. */
 const MAX_WRITTEN_LENGTH_PER_MS = 100;
-export const MAX_PERSISTED_WELD_COUNT = 200;
+const MAX_PERSISTED_WELD_COUNT = 200;
 export const MAX_PERSISTED_QUERY_COUNT = 1_000;
 const MAX_PERSISTED_LENGTH = 24_000_000;
 

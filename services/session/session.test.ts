@@ -1,9 +1,9 @@
+import {millisecondsInHour} from 'date-fns/constants';
+
 import {buildUser, USER_ID} from '../../test/factories';
 import {flushPromises} from '../../test/fakes/manualClock';
 import {createSyncHarness, type SyncHarness} from '../../test/syncHarness';
 import {REQUEST_TIMEOUT_MS} from '../api/httpClient';
-
-const HOUR_MS = 3_600_000;
 
 let phone: SyncHarness;
 
@@ -43,7 +43,7 @@ test('repeats a refresh an hour after its response was lost', async () => {
   failRefresh('lostResponse');
   await phone.saveWeld();
   await phone.setOnline(false);
-  await phone.clock.advanceTime(HOUR_MS);
+  await phone.clock.advanceTime(millisecondsInHour);
   phone.server.clearFaults();
 
   await phone.setOnline(true);
@@ -110,22 +110,22 @@ test('does not repeat a request with the token of the next user', async () => {
 });
 
 test('corrects a phone clock that is a day ahead, also after an offline restart', async () => {
-  phone.setServerOffset(-24 * HOUR_MS);
+  phone.setServerOffset(-24 * millisecondsInHour);
   await phone.services.session.reloadProfile();
   await phone.setOnline(false);
 
   await phone.restartApp();
 
   expect(phone.services.serverClock.getTimeMs()).toBe(
-    phone.clock.getTimeMs() - 24 * HOUR_MS,
+    phone.clock.getTimeMs() - 24 * millisecondsInHour,
   );
 });
 
 test('ignores the Date header of a response that arrived while the app was suspended', async () => {
   // The header holds the time of the request, which is an hour before it is read.
-  phone.setServerOffset(-HOUR_MS);
+  phone.setServerOffset(-millisecondsInHour);
   const reload = phone.services.session.reloadProfile();
-  phone.clock.setTimeMs(phone.clock.getTimeMs() + HOUR_MS);
+  phone.clock.setTimeMs(phone.clock.getTimeMs() + millisecondsInHour);
 
   await reload;
 
@@ -133,7 +133,7 @@ test('ignores the Date header of a response that arrived while the app was suspe
 });
 
 test('ignores the Date header of a captive portal', async () => {
-  phone.setServerOffset(HOUR_MS);
+  phone.setServerOffset(millisecondsInHour);
   phone.server.setFaults(() => 'portalHtml');
 
   await phone.saveWeld();

@@ -1,3 +1,5 @@
+import {millisecondsInHour} from 'date-fns/constants';
+
 import {captureWeld, USER_ID} from '../../test/factories';
 import {flushPromises} from '../../test/fakes/manualClock';
 import {createSyncHarness, type SyncHarness} from '../../test/syncHarness';
@@ -205,7 +207,7 @@ describe('when A signs out with an unsent weld and B signs in', () => {
 
   test('B neither sees nor uploads it', async () => {
     await phone.sync.retryAll();
-    await phone.clock.advanceTime(3_600_000);
+    await phone.clock.advanceTime(millisecondsInHour);
 
     expect(phone.getEntries()).toEqual([]);
     expect(phone.server.welds.size).toBe(0);

@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import fc from 'fast-check';
 
 import {captureWeld, USER_ID} from '../../test/factories';
@@ -140,7 +141,7 @@ async function createSimulation() {
       await phone.setOnline(true);
       device.appLifecycle.setForeground(true);
       await saveDrafts();
-      await phone.clock.advanceTime(3_600_000);
+      await phone.clock.advanceTime(millisecondsInHour);
     },
   };
 }

@@ -1,3 +1,5 @@
+import {millisecondsInHour} from 'date-fns/constants';
+
 import {getItems} from '../../models/syncQueue';
 import {captureWeld, PROJECT_ID} from '../../test/factories';
 import {flushPromises} from '../../test/fakes/manualClock';
@@ -8,7 +10,6 @@ import {getPhotoCacheFile} from './photoFiles';
 
 const UNAVAILABLE = {status: 503, code: 'service_unavailable'};
 const COMPLETED = {status: 409, code: 'project_completed'};
-const HOUR_MS = 3_600_000;
 
 let phone: SyncHarness;
 
@@ -92,7 +93,7 @@ describe('offline', () => {
     await phone.setOnline(false);
 
     await phone.saveWeld();
-    await phone.clock.advanceTime(HOUR_MS);
+    await phone.clock.advanceTime(millisecondsInHour);
 
     expect(phone.getSyncStates()).toEqual(['local']);
     expect(phone.server.countRequests('record')).toBe(0);
@@ -110,7 +111,7 @@ describe('offline', () => {
   test('uploads at once when the network returns after a cold start at a backoff of 10 min', async () => {
     phone.server.setFaults(() => UNAVAILABLE);
     await phone.saveWeld();
-    await phone.clock.advanceTime(HOUR_MS);
+    await phone.clock.advanceTime(millisecondsInHour);
     await phone.setOnline(false);
     await phone.restartApp();
     phone.server.clearFaults();
@@ -130,7 +131,7 @@ describe('after a transient failure', () => {
     });
 
     await phone.saveWeld();
-    await phone.clock.advanceTime(HOUR_MS / 2);
+    await phone.clock.advanceTime(millisecondsInHour / 2);
 
     const delaysS = attemptTimesMs
       .slice(1)
@@ -265,7 +266,7 @@ describe('after a rejection', () => {
       await phone.saveWeld();
 
       await phone.restartApp();
-      await phone.clock.advanceTime(HOUR_MS);
+      await phone.clock.advanceTime(millisecondsInHour);
 
       expect(phone.getEntries()[0].upload).toEqual({
         state: 'rejected',

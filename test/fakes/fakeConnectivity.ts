@@ -15,7 +15,6 @@ export function createFakeConnectivity(isInitiallyOnline = true) {
 
   return {
     ...connectivity,
-    getIsOnline: () => isOnline,
     setOnline(newIsOnline: boolean) {
       if (newIsOnline !== isOnline) {
         isOnline = newIsOnline;

@@ -65,5 +65,3 @@ export function createFakeDevice(clock = createManualClock()) {
 
   return {...device, camera};
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;

@@ -8,7 +8,7 @@ import type {
 } from '../../services/device/files';
 
 const DEFAULT_FREE_BYTES = 8 * 1024 ** 3;
-export const FAKE_PHOTO_BYTE_COUNT = 400_000;
+const FAKE_PHOTO_BYTE_COUNT = 400_000;
 
 const getPath = (file: FileRef) => `${file.directory}/${file.name}`;
 

@@ -56,5 +56,3 @@ export function createManualClock(startTimeMs = DEFAULT_START_TIME_MS) {
     getTimerCount: () => timers.size,
   };
 }
-
-export type ManualClock = ReturnType<typeof createManualClock>;

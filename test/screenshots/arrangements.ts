@@ -1,8 +1,9 @@
+import {millisecondsInDay} from 'date-fns/constants';
+
 import type {MemoryState, StoredInvite} from '../../dev/memory-api/memoryState';
 import {BUSY_PROJECT} from './DemoPhone';
 import {START_TIME_MS} from './startJourney';
 
-const DAY_MS = 86_400_000;
 
 export const NEW_USER_EMAIL = 'lena.fischer@example.com';
 export const LONG_NAME = 'Maximiliane Schwarzenberger-Wojciechowska';
@@ -10,7 +11,7 @@ export const LONG_PROJECT = {
   name: 'Trinkwasserversorgungsleitung Hochbehälter Steinenberg, Bauabschnitt 2b',
 };
 
-export function getBusyProject(state: MemoryState) {
+function getBusyProject(state: MemoryState) {
   const project = state.projects.find(({name}) => name === BUSY_PROJECT.name);
   if (!project) {
     throw new Error(`The sample data has no project "${BUSY_PROJECT.name}"`);
@@ -24,7 +25,7 @@ export function addInvite(
   email: string,
   status: StoredInvite['status'],
 ) {
-  const createdAtMs = START_TIME_MS - (status === 'expired' ? 9 : 2) * DAY_MS;
+  const createdAtMs = START_TIME_MS - (status === 'expired' ? 9 : 2) * millisecondsInDay;
   state.invites.push({
     id: `invite-${status}`,
     token: status,
@@ -34,7 +35,7 @@ export function addInvite(
     status,
     inviterName: 'Katrin Vogel',
     createdAt: new Date(createdAtMs).toISOString(),
-    expiresAt: new Date(createdAtMs + 7 * DAY_MS).toISOString(),
+    expiresAt: new Date(createdAtMs + 7 * millisecondsInDay).toISOString(),
   });
 }
 

@@ -8,7 +8,7 @@ import {
 } from '../../../dev/mail';
 import {e2eConfig} from '../../../dev/stack/stackConfig';
 
-export const listMessages = (email: string) =>
+const listMessages = (email: string) =>
   fetchMessages(e2eConfig.mailboxUrl, email);
 
 /** Runs `sendMail`, then waits for a new message in which `findValue` finds a value. */
