@@ -92,6 +92,15 @@ it('accepts a typed code, and warns before the weld, when the camera is denied',
   ).toBeOnTheScreen();
 });
 
+it('says so when the camera does not start', async () => {
+  const {advanceToBarcode, device} = await openPairedProject();
+  device.camera.setAvailable(false);
+
+  await advanceToBarcode();
+
+  expect(screen.getByText(/The camera did not start/)).toBeOnTheScreen();
+});
+
 it('warns before the weld when storage is low', async () => {
   const {advanceToBarcode, device} = await openPairedProject();
   device.files.setFreeBytes(5_000_000);

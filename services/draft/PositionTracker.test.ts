@@ -184,3 +184,13 @@ it('starts watching when the permission is granted in the settings', async () =>
 
   expect(getDraft().position).toMatchObject(JOINT);
 });
+
+it('reports the location as denied when the user refuses the prompt', async () => {
+  const {advanceToBarcode, device, draftService} = await startDraftFixture();
+  device.permissions.setStatus('location', 'requestable');
+  device.permissions.setPromptAnswer('blocked');
+
+  await advanceToBarcode();
+
+  expect(draftService.position.store.getState().problem).toBe('denied');
+});
