@@ -120,6 +120,12 @@ export async function startDraftFixture(
 
 export type DraftFixture = Awaited<ReturnType<typeof startDraftFixture>>;
 
+export async function startAtWeldStep() {
+  const fixture = await startDraftFixture();
+  await fixture.advanceToWeld();
+  return fixture;
+}
+
 export function restartApp(fixture: DraftFixture, userId?: string) {
   fixture.stopApp();
   return startDraftFixture(fixture, userId);

@@ -5,17 +5,11 @@ import {
   POSITION_TIMEOUT_MS,
   PRESENCE_WINDOW_MS,
 } from '../../models/draftPosition';
-import {startDraftFixture} from '../../test/draftFixture';
+import {startAtWeldStep, startDraftFixture} from '../../test/draftFixture';
 import {flushPromises} from '../../test/fakes/manualClock';
 
 const JOINT = {lat: 48.5, lng: 9.1};
 const VAN = {lat: 48.501, lng: 9.101};
-
-async function startAtWeldStep() {
-  const fixture = await startDraftFixture();
-  await fixture.advanceToWeld();
-  return fixture;
-}
 
 async function startAtPositionStep() {
   const fixture = await startAtWeldStep();

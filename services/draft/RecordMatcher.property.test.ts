@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {
   OTHER_UNIT,
   restartApp,
-  startDraftFixture,
+  startAtWeldStep,
   type DraftFixture,
 } from '../../test/draftFixture';
 import {RESPONSE_TIMEOUT_MS} from '../welding-unit/UnitLink';
@@ -32,8 +32,7 @@ it('ends with its own record after any sequence of faults, restarts and other we
 
   await fc.assert(
     fc.asyncProperty(sequences, async names => {
-      let fixture = await startDraftFixture();
-      await fixture.advanceToWeld();
+      let fixture = await startAtWeldStep();
       for (const name of names) {
         fixture = name === 'restart' ? await restartApp(fixture) : fixture;
         await actions[name]?.(fixture);
