@@ -1,20 +1,28 @@
-const layer = (name, message) => ({group: [`**/${name}/**`], message});
+const restrictDirectories = (names, message) => ({
+  group: names.map(name => `**/${name}/**`),
+  message,
+});
 
-const developmentCode = ['dev', 'test'].map(name =>
-  layer(name, 'Production code must not import dev/ or test/.'),
+const developmentCode = restrictDirectories(
+  ['dev', 'test'],
+  'Production code must not import dev/ or test/.',
 );
-const nativeAdapters = {
-  group: ['**/services/native/**', '../native/**', './native/**'],
-  message: 'Only entry points import services/native.',
+const nativeAdapters = restrictDirectories(
+  ['native'],
+  'Only entry points import services/native.',
+);
+const screens = {
+  group: ['**/App', '**/components/**', '**/navigation/**'],
+  message: 'Imports point one way: components -> services -> models.',
 };
-const components = layer(
-  'components',
-  'Imports point one way: components -> services -> models.',
-);
 const services = {
   group: ['**/services/**'],
-  message: 'Models import only types from services/api/schema.generated.',
+  message: 'Models import only types from services/.',
   allowTypeImports: true,
+};
+const userInterface = {
+  group: ['react', 'react-*', '**/stylesheets/**', '**/translation'],
+  message: 'Models are pure rules, without React, styles or texts.',
 };
 const allIcons = {
   name: 'lucide-react-native',
@@ -28,7 +36,7 @@ const restrictImports = (files, patterns) => ({
   rules: {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      {paths: [allIcons], patterns: [...developmentCode, ...patterns]},
+      {paths: [allIcons], patterns: [developmentCode, ...patterns]},
     ],
   },
 });
@@ -53,10 +61,13 @@ module.exports = {
     },
     restrictImports(['index.js'], []),
     restrictImports(
-      ['App.tsx', '{components,navigation,stylesheets,translation}/**'],
+      ['App.tsx', '{components,navigation}/**'],
       [nativeAdapters],
     ),
-    restrictImports(['services/**'], [nativeAdapters, components]),
-    restrictImports(['models/**'], [components, services]),
+    restrictImports(
+      ['{services,stylesheets,translation}/**'],
+      [nativeAdapters, screens],
+    ),
+    restrictImports(['models/**'], [screens, services, userInterface]),
   ],
 };
