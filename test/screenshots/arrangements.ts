@@ -4,7 +4,6 @@ import type {MemoryState, StoredInvite} from '../../dev/memory-api/memoryState';
 import {BUSY_PROJECT} from './DemoPhone';
 import {START_TIME_MS} from './startJourney';
 
-
 export const NEW_USER_EMAIL = 'lena.fischer@example.com';
 export const LONG_NAME = 'Maximiliane Schwarzenberger-Wojciechowska';
 export const LONG_PROJECT = {
@@ -25,7 +24,8 @@ export function addInvite(
   email: string,
   status: StoredInvite['status'],
 ) {
-  const createdAtMs = START_TIME_MS - (status === 'expired' ? 9 : 2) * millisecondsInDay;
+  const createdAtMs =
+    START_TIME_MS - (status === 'expired' ? 9 : 2) * millisecondsInDay;
   state.invites.push({
     id: `invite-${status}`,
     token: status,

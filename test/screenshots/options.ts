@@ -19,9 +19,12 @@ const readPattern = (variable: string) =>
 
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 export const PORT = Number(process.env.SCREENSHOTS_PORT ?? 5190);
-export const LANGUAGE_TAGS = (process.env.LANGUAGES ?? 'en-GB,de-DE').split(',');
+export const LANGUAGE_TAGS = (process.env.LANGUAGES ?? 'en-GB,de-DE').split(
+  ',',
+);
 /** Labels, roles and colours do not depend on the language, so one language is checked. */
-export const CHECKED_LANGUAGE_TAG = process.env.ACCESSIBILITY === 'off' ? undefined : LANGUAGE_TAGS[0];
+export const CHECKED_LANGUAGE_TAG =
+  process.env.ACCESSIBILITY === 'off' ? undefined : LANGUAGE_TAGS[0];
 export const PIXEL_RATIO = Number(process.env.PIXEL_RATIO ?? 1);
 export const SCENE_PATTERN = readPattern('SCENES');
 

@@ -6,7 +6,11 @@ import {ROOT_DIRECTORY} from '../../dev/stack/stackConfig';
 import e2eConfig from '../../playwright.config';
 import {LANGUAGE_TAGS, PIXEL_RATIO, PORT} from './options';
 
-const dataDirectory = path.join(ROOT_DIRECTORY, '.dev-data', `screenshots-${PORT}`);
+const dataDirectory = path.join(
+  ROOT_DIRECTORY,
+  '.dev-data',
+  `screenshots-${PORT}`,
+);
 const viteOptions = `--config dev/vite.config.mts --mode demo --logLevel warn --outDir "${dataDirectory}/preview"`;
 const baseURL = `http://127.0.0.1:${PORT}`;
 
@@ -17,7 +21,12 @@ export default defineConfig({
   reporter: 'list',
   timeout: 900_000,
   expect: e2eConfig.expect,
-  use: {...e2eConfig.use, baseURL, deviceScaleFactor: PIXEL_RATIO, viewport: {width: 1400, height: 1040}},
+  use: {
+    ...e2eConfig.use,
+    baseURL,
+    deviceScaleFactor: PIXEL_RATIO,
+    viewport: {width: 1400, height: 1040},
+  },
   projects: LANGUAGE_TAGS.map(locale => ({name: locale, use: {locale}})),
   webServer: {
     command: `npx vite build ${viteOptions} --emptyOutDir && npx vite preview ${viteOptions}`,
@@ -25,6 +34,6 @@ export default defineConfig({
     env: {PORT: String(PORT)},
     url: baseURL,
     timeout: 240_000,
-gracefulShutdown: {signal: 'SIGINT', timeout: 5_000},
+    gracefulShutdown: {signal: 'SIGINT', timeout: 5_000},
   },
 });

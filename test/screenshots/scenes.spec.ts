@@ -10,7 +10,12 @@ import {projectJourneys} from './journeys/projects';
 import {teamJourneys} from './journeys/team';
 import {weldJourneys} from './journeys/welds';
 import {wizardJourneys} from './journeys/wizard';
-import {CHECKED_LANGUAGE_TAG, OUTPUT_DIRECTORY, SCENE_PATTERN, VARIANTS} from './options';
+import {
+  CHECKED_LANGUAGE_TAG,
+  OUTPUT_DIRECTORY,
+  SCENE_PATTERN,
+  VARIANTS,
+} from './options';
 import {startJourney} from './startJourney';
 
 const JOURNEYS = {
@@ -22,19 +27,34 @@ const JOURNEYS = {
   ...accountJourneys,
 };
 
-async function captureScene(phone: DemoPhone, sceneName: string, scrollTarget?: Locator) {
+async function captureScene(
+  phone: DemoPhone,
+  sceneName: string,
+  scrollTarget?: Locator,
+) {
   const languageTag = test.info().project.name;
   const checkedSchemes = new Set<string>();
   for (const variant of VARIANTS) {
     await phone.applyVariant(variant);
-await scrollTarget?.evaluate(element => element.scrollIntoView());
+    await scrollTarget?.evaluate(element => element.scrollIntoView());
     await phone.captureScreen(
-      path.join(OUTPUT_DIRECTORY, languageTag, variant.name, `${sceneName}.png`),
+      path.join(
+        OUTPUT_DIRECTORY,
+        languageTag,
+        variant.name,
+        `${sceneName}.png`,
+      ),
     );
-    if (languageTag === CHECKED_LANGUAGE_TAG && !checkedSchemes.has(variant.colorScheme)) {
+    if (
+      languageTag === CHECKED_LANGUAGE_TAG &&
+      !checkedSchemes.has(variant.colorScheme)
+    ) {
       checkedSchemes.add(variant.colorScheme);
       expect
-        .soft(await findAccessibilityViolations(phone), `${sceneName} in ${variant.name}`)
+        .soft(
+          await findAccessibilityViolations(phone),
+          `${sceneName} in ${variant.name}`,
+        )
         .toEqual([]);
     }
   }
@@ -53,7 +73,11 @@ for (const [journeyName, journey] of Object.entries(JOURNEYS)) {
         await test.step(sceneName, async () => {
           await reachScene(phone);
           if (SCENE_PATTERN.test(sceneName)) {
-            await captureScene(phone, sceneName, journey.scrollTargets?.[sceneName]?.(phone));
+            await captureScene(
+              phone,
+              sceneName,
+              journey.scrollTargets?.[sceneName]?.(phone),
+            );
           }
         });
       }

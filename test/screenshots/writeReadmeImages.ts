@@ -37,7 +37,9 @@ function captureScenes() {
 function drawFrame(paint: string): Buffer {
   const {width, height} = SCREEN_SIZES[390];
   return Buffer.from(
-    `<svg width="${width * PIXEL_RATIO}" height="${height * PIXEL_RATIO}" viewBox="0 0 ${width} ${height}"><rect width="${width}" height="${height}" rx="${CORNER_RADIUS}" ${paint}/></svg>`,
+    `<svg width="${width * PIXEL_RATIO}" height="${
+      height * PIXEL_RATIO
+    }" viewBox="0 0 ${width} ${height}"><rect width="${width}" height="${height}" rx="${CORNER_RADIUS}" ${paint}/></svg>`,
   );
 }
 
@@ -45,7 +47,9 @@ async function writeReadmeImages() {
   captureScenes();
   mkdirSync(IMAGE_DIRECTORY, {recursive: true});
   for (const {name, scene, variant} of IMAGES) {
-    await sharp(path.join(OUTPUT_DIRECTORY, LANGUAGE_TAG, variant, `${scene}.png`))
+    await sharp(
+      path.join(OUTPUT_DIRECTORY, LANGUAGE_TAG, variant, `${scene}.png`),
+    )
       .composite([
         {input: drawFrame('fill="none" stroke="#8496A4" stroke-width="2"')},
         {input: drawFrame('fill="black"'), blend: 'dest-in'},

@@ -38,12 +38,15 @@ export const accountJourneys: Record<string, Journey> = {
         await phone.completeProfile('Lena Fischer');
         await phone.waitForKey('projects.emptyTitle');
       },
-      'projects-completed-empty': phone => phone.selectTab('projects.completed'),
+      'projects-completed-empty': phone =>
+        phone.selectTab('projects.completed'),
       'queue-empty': phone => phone.pressKeys('sync.title'),
     },
   },
   'profile and deletion': {
-scrollTargets: {'deletion-successor': phone => phone.getHeading(BUSY_PROJECT.name)},
+    scrollTargets: {
+      'deletion-successor': phone => phone.getHeading(BUSY_PROJECT.name),
+    },
     scenes: {
       profile: phone => phone.pressKeys('profile.title'),
       deletion: async phone => {

@@ -72,7 +72,8 @@ function createDetailJourney(stateName: string, failure: Failure): Journey {
         await phone.pressRow('Marta Nowak');
         await phone.skipSeconds(2);
       },
-      [`live-cached-${stateName}`]: phone => phone.pressKeys('common.back', 'common.back'),
+      [`live-cached-${stateName}`]: phone =>
+        phone.pressKeys('common.back', 'common.back'),
       [`weld-${stateName}`]: async phone => {
         await phone.pressRow('1246');
         await phone.skipSeconds(2);

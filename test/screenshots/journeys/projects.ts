@@ -22,7 +22,11 @@ export const projectJourneys: Record<string, Journey> = {
       'project-form': phone =>
         phone.pressKeys('common.back', 'projects.moreActions', 'projects.edit'),
       'project-complete-dialog': async phone => {
-        await phone.pressKeys('common.close', 'projects.moreActions', 'completion.complete');
+        await phone.pressKeys(
+          'common.close',
+          'projects.moreActions',
+          'completion.complete',
+        );
         await phone.waitForKey('completion.allPhotosReceived');
       },
       'projects-completed': async phone => {

@@ -24,7 +24,8 @@ export const teamJourneys: Record<string, Journey> = {
         await phone.pressRow(NEW_USER_EMAIL);
       },
       'team-revoke-dialog': phone => phone.pressKeys('invites.revoke'),
-      'invite-form': phone => phone.pressKeys('common.cancel', 'team.inviteMember'),
+      'invite-form': phone =>
+        phone.pressKeys('common.cancel', 'team.inviteMember'),
       'invite-form-error': async phone => {
         await phone.fillField('common.email', SAMPLE_ACCOUNTS.welder.email);
         await phone.pressKeys('invites.send');

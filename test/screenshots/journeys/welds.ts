@@ -3,14 +3,19 @@ import type {Journey} from '../journey';
 
 export const weldJourneys: Record<string, Journey> = {
   'feed and weld detail': {
-scrollTargets: {'weld-position': phone => phone.getHeading(phone.t('weldDetail.photos'))},
+    scrollTargets: {
+      'weld-position': phone => phone.getHeading(phone.t('weldDetail.photos')),
+    },
     scenes: {
       live: phone => phone.openProject(BUSY_PROJECT),
       weld: phone => phone.pressRow('1246'),
       'weld-position': phone => phone.waitForKey('weldDetail.history.title'),
       'weld-photo': phone =>
-        phone.pressButton(phone.t('weldDetail.photoPosition', {number: 1, total: 2})),
-      'weld-menu': phone => phone.pressKeys('common.close', 'weldDetail.actions'),
+        phone.pressButton(
+          phone.t('weldDetail.photoPosition', {number: 1, total: 2}),
+        ),
+      'weld-menu': phone =>
+        phone.pressKeys('common.close', 'weldDetail.actions'),
       'weld-note-dialog': phone => phone.pressKeys('weldDetail.note.action'),
       'weld-invalidation-dialog': phone =>
         phone.pressKeys(

@@ -5,7 +5,9 @@ import type {Journey} from '../journey';
 const {email} = SAMPLE_ACCOUNTS.welder;
 
 const tickItem = (phone: DemoPhone, item: 'peel' | 'clean' | 'install') =>
-  phone.app.getByRole('checkbox', {name: phone.t(`wizard.prepare.${item}`)}).click();
+  phone.app
+    .getByRole('checkbox', {name: phone.t(`wizard.prepare.${item}`)})
+    .click();
 
 export const wizardJourneys: Record<string, Journey> = {
   'new weld': {
@@ -23,7 +25,10 @@ export const wizardJourneys: Record<string, Journey> = {
       },
       'wizard-barcode-typed-error': async phone => {
         await phone.pressKeys('wizard.barcode.typeInstead');
-        await phone.fillField('wizard.barcode.fieldLabel', '9501 0732 1103 4085 2119 0370');
+        await phone.fillField(
+          'wizard.barcode.fieldLabel',
+          '9501 0732 1103 4085 2119 0370',
+        );
         await phone.pressKeys('wizard.barcode.use');
       },
       'wizard-barcode-repeat': async phone => {
@@ -60,12 +65,18 @@ export const wizardJourneys: Record<string, Journey> = {
         await phone.wizard.takePhotos(2);
       },
       'wizard-review': phone => phone.wizard.openReview(),
-      'wizard-position': phone => phone.pressKeys('wizard.review.changePosition'),
+      'wizard-position': phone =>
+        phone.pressKeys('wizard.review.changePosition'),
       'wizard-weld-recorded': phone => phone.pressKeys('common.back'),
       'wizard-leave-menu': phone => phone.pressKeys('common.close'),
       'wizard-discard-dialog': phone => phone.pressKeys('wizard.leave.discard'),
       'projects-draft': phone =>
-        phone.pressKeys('wizard.leave.cancel', 'common.close', 'wizard.leave.keep', 'common.back'),
+        phone.pressKeys(
+          'wizard.leave.cancel',
+          'common.close',
+          'wizard.leave.keep',
+          'common.back',
+        ),
       'wizard-other-project': async phone => {
         await phone.openProject(EMPTY_PROJECT);
         await phone.pressKeys('wizard.newWeld');
@@ -87,7 +98,10 @@ export const wizardJourneys: Record<string, Journey> = {
       'wizard-position-denied': async phone => {
         await phone.panel.setPermission('Bluetooth', 'granted');
         await phone.pressKeys('common.back', 'wizard.barcode.typeInstead');
-        await phone.fillField('wizard.barcode.fieldLabel', '940706311103402640955532');
+        await phone.fillField(
+          'wizard.barcode.fieldLabel',
+          '940706311103402640955532',
+        );
         await phone.pressKeys('wizard.barcode.use');
         await phone.wizard.confirmBarcode();
         await phone.wizard.waitForUnit();
@@ -152,8 +166,7 @@ export const wizardJourneys: Record<string, Journey> = {
         await phone.skipSeconds(10);
         await phone.pressKeys('common.back');
       },
-      'queue-offline': phone =>
-        phone.pressRow(phone.t('sync.title')),
+      'queue-offline': phone => phone.pressRow(phone.t('sync.title')),
       'queue-loading': phone => phone.panel.setNetwork('stalled'),
       'queue-error': async phone => {
         await phone.panel.setNetwork('refusing');
