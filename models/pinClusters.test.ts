@@ -57,7 +57,7 @@ test('finds the first zoom that separates two welds 17 m apart', () => {
   expect(findSplitZoom(cluster, 10)).toBe(19);
 });
 
-test('leaves distant clusters in place when a weld is added', () => {
+test('leaves distant clusters unchanged when a weld is added', () => {
   const pins = createRoute(2000);
   const newPin = createPin('new', 'failed', -1);
 

@@ -8,7 +8,7 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
-test('keeps the screen on until every holder has released it', () => {
+test('keeps the screen on until every lock is released', () => {
   const screenLock = createScreenLock();
   const releaseFirst = screenLock.keepAwake();
   const releaseSecond = screenLock.keepAwake();

@@ -28,7 +28,9 @@ const createAction = (type, fields = {}) =>
 const actionArbitrary = fc.oneof(
   {
     weight: 4,
-    arbitrary: createAction('save', {photoCount: fc.integer({min: 1, max: 5})}),
+    arbitrary: createAction('saveWeld', {
+      photoCount: fc.integer({min: 1, max: 5}),
+    }),
   },
   {
     weight: 3,
@@ -44,7 +46,9 @@ const actionArbitrary = fc.oneof(
   },
   {
     weight: 2,
-    arbitrary: createAction('wait', {seconds: fc.constantFrom(5, 30, 700)}),
+    arbitrary: createAction('advanceTime', {
+      seconds: fc.constantFrom(5, 30, 700),
+    }),
   },
   createAction('setOnline', {isOnline: fc.boolean()}),
   createAction('failStorage', {
@@ -57,7 +61,7 @@ const actionArbitrary = fc.oneof(
     failures: fc.array(fc.boolean(), {minLength: 1, maxLength: 4}),
   }),
   createAction('expireToken'),
-  createAction('lendPhone'),
+  createAction('switchUserAndBack'),
   createAction('retryAll'),
 );
 
@@ -93,7 +97,7 @@ async function createSimulation() {
   }
 
   const actions = {
-    async save({photoCount}) {
+    async saveWeld({photoCount}) {
       const weld = await captureWeld(device.files, {photoCount});
       const contents = weld.photos.map(photo =>
         device.files.getContent(getQueuedPhotoFile(photo)),
@@ -104,12 +108,12 @@ async function createSimulation() {
     },
     failRequests: ({faults}) => requestFaults.push(...faults),
     killAfter: ({stepCount}) => phone.process.killAfter(stepCount),
-    wait: ({seconds}) => phone.clock.advanceTime(seconds * 1000),
+    advanceTime: ({seconds}) => phone.clock.advanceTime(seconds * 1000),
     setOnline: ({isOnline}) => phone.setOnline(isOnline),
     failStorage: ({operation, failures}) =>
       storageFailures[operation].push(...failures),
     expireToken: server.expireAccessTokens,
-    async lendPhone() {
+    async switchUserAndBack() {
       await phone.restartApp();
       await phone.switchUser('user-b');
       await phone.switchUser(USER_ID);
@@ -131,7 +135,7 @@ async function createSimulation() {
       }
     },
     /** Ends all faults. The only user actions are reopening the app and Save. */
-    async recover() {
+    async recoverFromFaults() {
       for (const faults of [requestFaults, ...Object.values(storageFailures)]) {
         faults.length = 0;
       }
@@ -152,13 +156,13 @@ test(
     const property = fc.asyncProperty(
       fc.array(actionArbitrary, {minLength: 5, maxLength: 25, size: 'max'}),
       async sequence => {
-        const {phone, capturedWelds, runAction, recover} =
+        const {phone, capturedWelds, runAction, recoverFromFaults} =
           await createSimulation();
 
         for (const action of sequence) {
           await runAction(action);
         }
-        await recover();
+        await recoverFromFaults();
 
         const expectedWelds = capturedWelds.map(({id, input}) => [
           id,

@@ -4,7 +4,7 @@ import {expect, test} from './support/fixtures';
 import type {Phone} from './support/Phone';
 import {Wizard} from './support/Wizard';
 
-/** The specification's limit from a sync to the Live tab of another device. */
+/** The longest delay from a sync to the Live tab of another device. */
 const LIVE_UPDATE_TIMEOUT_MS = 5_000;
 
 async function openLiveTab(phone: Phone, account: Account, project: Project) {

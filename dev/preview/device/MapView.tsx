@@ -63,7 +63,7 @@ export function MapView({
     if (!container.current) {
       return;
     }
-    const created = L.map(container.current, {
+    const createdMap = L.map(container.current, {
       attributionControl: false,
       zoomControl: false,
       // A zoom animation that outlives its map throws.
@@ -74,19 +74,21 @@ export function MapView({
       // Leaflet would measure a hidden tab as 0 x 0.
       trackResize: false,
     });
-    created.on('moveend', () => reportRegion(toRegion(created.getBounds())));
-    created.fitBounds(initialBounds);
-    L.gridLayer({tileSize: 64}).addTo(created);
-    setMap(created);
+    createdMap.on('moveend', () =>
+      reportRegion(toRegion(createdMap.getBounds())),
+    );
+    createdMap.fitBounds(initialBounds);
+    L.gridLayer({tileSize: 64}).addTo(createdMap);
+    setMap(createdMap);
     const observer = new ResizeObserver(([entry]) => {
       if (entry?.contentRect.width) {
-        created.invalidateSize();
+        createdMap.invalidateSize();
       }
     });
     observer.observe(container.current);
     return () => {
       observer.disconnect();
-      created.remove();
+      createdMap.remove();
     };
   }, [initialBounds, isInteractive]);
 

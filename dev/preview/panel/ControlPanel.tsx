@@ -4,8 +4,8 @@ import {LoginSection} from './LoginSection';
 import {MailSection} from './MailSection';
 import {PermissionsSection} from './PermissionsSection';
 import {PhoneSection} from './PhoneSection';
-import {SharedFilesSection} from './SharedFilesSection';
 import {ReceptionSection} from './ReceptionSection';
+import {SharedFilesSection} from './SharedFilesSection';
 import {UnitSection} from './UnitSection';
 
 type Props = {backend: Backend; loginError: Error | null};
