@@ -23,5 +23,6 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
-  testTimeout: 30000,
+  // Without a cache, a file's first test also compiles React Native's lazy modules.
+  testTimeout: 120000,
 };

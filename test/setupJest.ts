@@ -1,5 +1,14 @@
-// Both libraries measure native views, and ship these mocks for Jest.
+import {cleanup, configure} from '@testing-library/react-native/pure';
+
+// The library measures native views, and ships this mock for Jest.
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// A render of the whole app can exceed the default of 1 s on a slow machine.
+configure({asyncUtilTimeout: 10_000});
+
+// The automatic cleanup yields to the event loop before it unmounts, and a
+// timer of the tab bar or of react-query would then render outside `act`.
+afterEach(cleanup);

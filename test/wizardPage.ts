@@ -10,17 +10,12 @@ import {
   type TestEnvironment,
   type TestEnvironmentOptions,
 } from './testEnvironment';
+import {runAction} from './userActions';
 
 /** Drives the wizard of the whole app in Jest, and counts the taps. */
 export function createWizardPage(environment: TestEnvironment) {
   const {device} = environment;
   let tapCount = 0;
-
-  const runAction = (action: () => unknown) =>
-    act(async () => {
-      await action();
-      await flushPromises();
-    });
 
   const page = {
     ...environment,

@@ -10,6 +10,7 @@ import {
 } from '../../test/factories';
 import {renderScreen} from '../../test/renderScreen';
 import {createTestEnvironment} from '../../test/testEnvironment';
+import {pressButton, runAction} from '../../test/userActions';
 import {ExportScreen} from './ExportScreen';
 
 const DEMO_FILE = {directory: 'cache', name: 'Trenchlog-demo.txt'};
@@ -28,7 +29,6 @@ async function renderExport(
 }
 
 const getButton = name => screen.getByRole('button', {name});
-const pressButton = name => act(async () => fireEvent.press(getButton(name)));
 
 function selectOption(group, name) {
   fireEvent.press(
@@ -38,7 +38,7 @@ function selectOption(group, name) {
 
 async function runExport(clock, buttonName = /^Export/) {
   await pressButton(buttonName);
-  await act(() => clock.advanceTime(MAX_POLL_DELAY_MS));
+  await runAction(() => clock.advanceTime(MAX_POLL_DELAY_MS));
 }
 
 function typeSeparator(text) {
@@ -193,7 +193,7 @@ test('states the limit of a PDF with photos', async () => {
 test('asks for a connection while offline', async () => {
   const {setOnline} = await renderExport();
 
-  await act(async () => setOnline(false));
+  await runAction(() => setOnline(false));
 
   expect(screen.getByText('You are offline')).toBeOnTheScreen();
   expect(getButton(/^Export/)).toBeDisabled();
@@ -201,7 +201,7 @@ test('asks for a connection while offline', async () => {
 
 test('warns about welds that are still on the phone', async () => {
   const {device, setOnline, userServices} = await renderExport();
-  await act(async () => setOnline(false));
+  await runAction(() => setOnline(false));
 
   await act(async () =>
     userServices.sync.enqueueWeld(await captureWeld(device.files)),

@@ -1,9 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildWeld, PROJECT_ID} from '../../test/factories';
-import {pressByRole, renderProject} from '../../test/renderProject';
+import {renderProject} from '../../test/renderProject';
 import {renderScreen} from '../../test/renderScreen';
 import {createTestEnvironment} from '../../test/testEnvironment';
+import {pressButton, pressByRole} from '../../test/userActions';
 import {ProjectProvider} from '../projects/ProjectProvider';
 import {MapScreen} from './MapScreen';
 
@@ -48,7 +49,7 @@ test('lists the welds of a spot newest first', async () => {
   await renderProject(await createTestEnvironment({welds}));
   await pressByRole('tab', /Map/);
 
-  await pressByRole('button', /^Group of 3 welds/);
+  await pressButton(/^Group of 3 welds/);
 
   expect(
     screen.getAllByText(/^700\d$/).map(({children}) => children.join('')),

@@ -18,7 +18,7 @@ async function openBarcodeStep() {
   return page;
 }
 
-it('shows the decoded fitting and confirms the scan with a haptic', async () => {
+test('shows the decoded fitting and confirms the scan with a haptic', async () => {
   const {device, scanBarcode} = await openBarcodeStep();
 
   await scanBarcode(elbow.barcode);
@@ -28,7 +28,7 @@ it('shows the decoded fitting and confirms the scan with a haptic', async () => 
   expect(device.haptics.triggeredKinds).toContain('success');
 });
 
-it('shows the traceability label in its own field', async () => {
+test('shows the traceability label in its own field', async () => {
   const {device, runAction} = await openBarcodeStep();
 
   await runAction(() =>
@@ -43,7 +43,7 @@ it('shows the traceability label in its own field', async () => {
   expect(screen.getByRole('button', {name: 'Next: weld'})).toBeDisabled();
 });
 
-it('replaces the barcode after Scan again', async () => {
+test('replaces the barcode after Scan again', async () => {
   const {press, scanBarcode} = await openBarcodeStep();
   await scanBarcode(coupler.barcode);
 
@@ -53,7 +53,7 @@ it('replaces the barcode after Scan again', async () => {
   expect(screen.getByText('Elbow d63')).toBeOnTheScreen();
 });
 
-it('switches the torch on', async () => {
+test('switches the torch on', async () => {
   const {device, press} = await openBarcodeStep();
 
   await press('Switch the light on');
@@ -61,7 +61,7 @@ it('switches the torch on', async () => {
   expect(device.camera.getIsTorchOn()).toBe(true);
 });
 
-it('gives the count of a typed code that is too short', async () => {
+test('gives the count of a typed code that is too short', async () => {
   const {typeBarcode} = await openBarcodeStep();
 
   await typeBarcode('9501 0732');
@@ -69,7 +69,7 @@ it('gives the count of a typed code that is too short', async () => {
   expect(screen.getByText(/This one has 8\./)).toBeOnTheScreen();
 });
 
-it('lets a typed code with a wrong check digit be kept as unknown', async () => {
+test('lets a typed code with a wrong check digit be kept as unknown', async () => {
   const {press, typeBarcode} = await openBarcodeStep();
   await typeBarcode(`${coupler.barcode.slice(0, -1)}0`);
   expect(screen.getByText(/Check for a typo/)).toBeOnTheScreen();
@@ -79,7 +79,7 @@ it('lets a typed code with a wrong check digit be kept as unknown', async () => 
   expect(screen.getByRole('button', {name: 'Next: weld'})).toBeEnabled();
 });
 
-it('accepts a typed code, and warns before the weld, when the camera is denied', async () => {
+test('accepts a typed code, and warns before the weld, when the camera is denied', async () => {
   const {advanceToBarcode, device, typeBarcode} = await openPairedProject();
   device.permissions.setStatus('camera', 'blocked');
   await advanceToBarcode();
@@ -92,7 +92,7 @@ it('accepts a typed code, and warns before the weld, when the camera is denied',
   ).toBeOnTheScreen();
 });
 
-it('says so when the camera does not start', async () => {
+test('says so when the camera does not start', async () => {
   const {advanceToBarcode, device} = await openPairedProject();
   device.camera.setAvailable(false);
 
@@ -101,7 +101,7 @@ it('says so when the camera does not start', async () => {
   expect(screen.getByText(/The camera did not start/)).toBeOnTheScreen();
 });
 
-it('warns before the weld when storage is low', async () => {
+test('warns before the weld when storage is low', async () => {
   const {advanceToBarcode, device} = await openPairedProject();
   device.files.setFreeBytes(5_000_000);
 
@@ -110,7 +110,7 @@ it('warns before the weld when storage is low', async () => {
   expect(screen.getByText('Storage is almost full')).toBeOnTheScreen();
 });
 
-it('warns about a repeat from the cached project after an offline restart', async () => {
+test('warns about a repeat from the cached project after an offline restart', async () => {
   const earlierWeld = buildWeld({
     ...coupler,
     lat: DEFAULT_FIX.lat + 0.001,
@@ -130,7 +130,7 @@ it('warns about a repeat from the cached project after an offline restart', asyn
   expect(screen.queryByRole('button', {name: 'Next: weld'})).toBeNull();
 });
 
-it('gives no distance from a rough position', async () => {
+test('gives no distance from a rough position', async () => {
   const page = await openPairedProject({
     welds: [
       buildWeld({...coupler, lat: DEFAULT_FIX.lat, lng: DEFAULT_FIX.lng}),
@@ -145,7 +145,7 @@ it('gives no distance from a rough position', async () => {
   expect(screen.queryByText(/m away/)).toBeNull();
 });
 
-it('calls a queued weld at the same position a probable repeat', async () => {
+test('calls a queued weld at the same position a probable repeat', async () => {
   const page = await openPairedProject();
   await page.runAction(() => page.setOnline(false));
   await page.recordWeld();

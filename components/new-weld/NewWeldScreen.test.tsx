@@ -18,7 +18,7 @@ const queryStep = (number: number) =>
 afterEach(() => jest.restoreAllMocks());
 
 describe('saving', () => {
-  it('takes 9 taps from Live for an ok weld with one photo and a repeat confirmation', async () => {
+  test('takes 9 taps from Live for an ok weld with one photo and a repeat confirmation', async () => {
     const page = await openPairedProject({
       welds: [buildWeld(SAMPLE_FITTINGS.coupler)],
     });
@@ -29,7 +29,7 @@ describe('saving', () => {
     expect(page.getTapCount()).toBe(9);
   });
 
-  it('returns to Live from another tab', async () => {
+  test('returns to Live from another tab', async () => {
     const page = await openPairedProject();
     await page.press(/Team/, 'tab');
 
@@ -38,7 +38,7 @@ describe('saving', () => {
     expect(screen.getByRole('tab', {name: /Live/})).toBeSelected();
   });
 
-  it('shows the cause and no success message when storage is full', async () => {
+  test('shows the cause and no success message when storage is full', async () => {
     const page = await openPairedProject();
     await page.advanceToReview();
     page.device.storage.setFull(true);
@@ -51,7 +51,7 @@ describe('saving', () => {
     expect(screen.queryByText(/^Weld 1248 saved|weld synced/)).toBeNull();
   });
 
-  it('succeeds on a second tap once storage is free', async () => {
+  test('succeeds on a second tap once storage is free', async () => {
     const page = await openPairedProject();
     await page.advanceToReview();
     page.device.storage.setFull(true);
@@ -65,7 +65,7 @@ describe('saving', () => {
 });
 
 describe('leaving', () => {
-  it('closes an untouched wizard without a question or a draft', async () => {
+  test('closes an untouched wizard without a question or a draft', async () => {
     const page = await openPairedProject();
     await page.press('New weld');
 
@@ -75,7 +75,7 @@ describe('leaving', () => {
     expect(page.device.storage.items.has(`draft/${page.user.id}`)).toBe(false);
   });
 
-  it('asks again before it discards a record', async () => {
+  test('asks again before it discards a record', async () => {
     const page = await openPairedProject();
     await page.advanceToPhotos();
     await page.press('Close');
@@ -85,7 +85,7 @@ describe('leaving', () => {
     expect(screen.getByText('Discard weld 1248?')).toBeOnTheScreen();
   });
 
-  it('starts afresh after a confirmed discard', async () => {
+  test('starts afresh after a confirmed discard', async () => {
     const page = await openPairedProject();
     await page.advanceToPhotos();
     await page.press('Close');
@@ -97,7 +97,7 @@ describe('leaving', () => {
     expect(screen.getByRole('checkbox', {name: /Peel/})).not.toBeChecked();
   });
 
-  it('goes one step back on the Android back button', async () => {
+  test('goes one step back on the Android back button', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const page = await openPairedProject();
     await page.advanceToWeld();
@@ -115,7 +115,7 @@ describe('leaving', () => {
 });
 
 describe('resuming', () => {
-  it('continues at the same step when New weld is tapped again', async () => {
+  test('continues at the same step when New weld is tapped again', async () => {
     const page = await openPairedProject();
     await page.advanceToPhotos();
     await page.press('Close');
@@ -126,7 +126,7 @@ describe('resuming', () => {
     expect(queryStep(5)).toBeOnTheScreen();
   });
 
-  it('shows a weld that was kept for later on Live', async () => {
+  test('shows a weld that was kept for later on Live', async () => {
     const page = await openPairedProject();
     await page.advanceToPhotos();
 
@@ -136,7 +136,7 @@ describe('resuming', () => {
     expect(screen.getByText('Weld 1248 is not saved yet')).toBeVisible();
   });
 
-  it('opens Live after saving a draft that was resumed from Projects', async () => {
+  test('opens Live after saving a draft that was resumed from Projects', async () => {
     const page = await openPairedProject();
     await page.advanceToReview();
     screen.unmount();
@@ -148,7 +148,7 @@ describe('resuming', () => {
     expect(await screen.findByRole('tab', {name: /Live/})).toBeSelected();
   });
 
-  it('saves a draft locally after a restart, although the user was removed from the project', async () => {
+  test('saves a draft locally after a restart, although the user was removed from the project', async () => {
     const page = await openPairedProject();
     await page.advanceToReview();
     screen.unmount();
@@ -167,7 +167,7 @@ describe('resuming', () => {
     ).toHaveLength(1);
   });
 
-  it('finishes the draft of another project under that project’s name', async () => {
+  test('finishes the draft of another project under that project’s name', async () => {
     const page = await openPairedProject({
       projects: [buildProject(), OTHER_PROJECT],
     });
@@ -185,7 +185,7 @@ describe('resuming', () => {
   });
 });
 
-it.each([{role: 'viewer'}, {status: 'completed'}] as const)(
+test.each([{role: 'viewer'}, {status: 'completed'}] as const)(
   'offers no New weld action in a project with %j',
   async overrides => {
     const page = createWizardPage(

@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
-import {POSITION_TIMEOUT_MS} from '../../models/draftPosition';
 import {SAMPLE_FITTINGS} from '../../dev/samples/fittings';
+import {POSITION_TIMEOUT_MS} from '../../models/draftPosition';
 import {openPairedProject} from '../../test/wizardPage';
 
 describe('weld step', () => {
-  it('shows the remaining time while the unit welds', async () => {
+  test('shows the remaining time while the unit welds', async () => {
     const {advanceToWeld, clock, runAction, unit} = await openPairedProject();
     await advanceToWeld();
 
@@ -15,7 +15,7 @@ describe('weld step', () => {
     expect(screen.getByText('3:08')).toBeOnTheScreen();
   });
 
-  it('keeps the screen awake until the record arrives', async () => {
+  test('keeps the screen awake until the record arrives', async () => {
     const {advanceToWeld, device, runAction, unit} = await openPairedProject();
     await advanceToWeld();
     expect(device.screenLock.getIsAwake()).toBe(true);
@@ -25,7 +25,7 @@ describe('weld step', () => {
     expect(device.screenLock.getIsAwake()).toBe(false);
   });
 
-  it('offers no way forward without a connected unit', async () => {
+  test('offers no way forward without a connected unit', async () => {
     const {advanceToWeld, runAction, unit} = await openPairedProject();
     await runAction(() => unit.setInRange(false));
 
@@ -37,7 +37,7 @@ describe('weld step', () => {
     expect(screen.queryByRole('button', {name: /^Next/})).toBeNull();
   });
 
-  it('shows a failed result with its code on the next step', async () => {
+  test('shows a failed result with its code on the next step', async () => {
     const {advanceToWeld, runAction, unit} = await openPairedProject();
     await advanceToWeld();
 
@@ -48,7 +48,7 @@ describe('weld step', () => {
     ).toBeOnTheScreen();
   });
 
-  it.each([true, false])(
+  test.each([true, false])(
     'leaves a saved weld out of the unit’s records when online is %s',
     async isOnline => {
       const page = await openPairedProject();
@@ -66,7 +66,7 @@ describe('weld step', () => {
     },
   );
 
-  it('explains a counter reset and offers the unit’s records', async () => {
+  test('explains a counter reset and offers the unit’s records', async () => {
     const {advanceToWeld, runAction, unit} = await openPairedProject();
     await advanceToWeld();
 
@@ -78,7 +78,7 @@ describe('weld step', () => {
     ).toBeEnabled();
   });
 
-  it('saves a confirmed record of the unit as selected', async () => {
+  test('saves a confirmed record of the unit as selected', async () => {
     const page = await openPairedProject();
     await page.runAction(() => page.unit.finishWeld());
     await page.advanceToWeld();
@@ -97,7 +97,7 @@ describe('weld step', () => {
 });
 
 describe('position step', () => {
-  it('explains denied location and saves without a position', async () => {
+  test('explains denied location and saves without a position', async () => {
     const page = await openPairedProject();
     page.device.permissions.setStatus('location', 'blocked');
     await page.advanceToPhotos();
@@ -111,7 +111,7 @@ describe('position step', () => {
     expect(page.backend.state.welds).toMatchObject([{lat: null, lng: null}]);
   });
 
-  it('offers to continue without a position only after 30 s', async () => {
+  test('offers to continue without a position only after 30 s', async () => {
     const page = await openPairedProject();
     await page.advanceToBarcode();
     await page.typeBarcode(SAMPLE_FITTINGS.coupler.barcode);
@@ -128,7 +128,7 @@ describe('position step', () => {
 });
 
 describe('photo step', () => {
-  it('counts the cooling time down', async () => {
+  test('counts the cooling time down', async () => {
     const {advanceToPhotos, clock, runAction} = await openPairedProject();
     await advanceToPhotos();
 
@@ -137,7 +137,7 @@ describe('photo step', () => {
     expect(screen.getByText('Cooling, 14:59 left')).toBeOnTheScreen();
   });
 
-  it('is blocked with a link to the settings when the camera is denied', async () => {
+  test('is blocked with a link to the settings when the camera is denied', async () => {
     const {advanceToWeld, device, press, runAction, unit} =
       await openPairedProject();
     await advanceToWeld();
@@ -150,7 +150,7 @@ describe('photo step', () => {
     expect(screen.queryByRole('button', {name: 'Take photo'})).toBeNull();
   });
 
-  it('says so when a photo cannot be stored', async () => {
+  test('says so when a photo cannot be stored', async () => {
     const {advanceToPhotos, device, takePhoto} = await openPairedProject();
     await advanceToPhotos();
     device.files.setFreeBytes(0);
@@ -162,7 +162,7 @@ describe('photo step', () => {
     ).toBeOnTheScreen();
   });
 
-  it('offers no sixth photo', async () => {
+  test('offers no sixth photo', async () => {
     const {advanceToPhotos, takePhoto} = await openPairedProject();
     await advanceToPhotos();
 

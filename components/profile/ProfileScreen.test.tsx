@@ -1,11 +1,11 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {buildUser, captureWeld} from '../../test/factories';
 import {renderApp} from '../../test/renderApp';
 import {renderScreen} from '../../test/renderScreen';
 import {addMember} from '../../test/teamFactories';
 import {createTestEnvironment} from '../../test/testEnvironment';
-import {pressButton} from '../../test/userActions';
+import {pressButton, runAction} from '../../test/userActions';
 import {DeleteAccountScreen} from './DeleteAccountScreen';
 import {ProfileScreen} from './ProfileScreen';
 
@@ -13,7 +13,7 @@ import {ProfileScreen} from './ProfileScreen';
 async function queueUnsentWeld({backend, device, userServices}) {
   backend.setNetworkMode('refusing');
   const weld = await captureWeld(device.files);
-  await act(() => userServices.sync.enqueueWeld(weld));
+  await runAction(() => userServices.sync.enqueueWeld(weld));
 }
 
 async function confirmDeletion() {

@@ -1,12 +1,13 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {PAGE_SIZE} from '../../services/queries/welds';
 import {buildWeld} from '../../test/factories';
-import {pressByRole, renderProject} from '../../test/renderProject';
+import {renderProject} from '../../test/renderProject';
 import {
   createTestEnvironment,
   type TestEnvironment,
 } from '../../test/testEnvironment';
+import {pressButton, pressByRole, runAction} from '../../test/userActions';
 import {SEARCH_DELAY_MS} from './useComponentSearch';
 
 const TEE_BARCODE = '950107321103408521803377';
@@ -30,7 +31,7 @@ async function enterSearch({clock}: TestEnvironment, text: string) {
     await screen.findByLabelText('Barcode, type or batch'),
     text,
   );
-  await act(() => clock.advanceTime(SEARCH_DELAY_MS));
+  await runAction(() => clock.advanceTime(SEARCH_DELAY_MS));
 }
 
 const getListedNames = () =>
@@ -64,7 +65,7 @@ test.each([
   'lot-4711',
 ])('finds a component offline by %j', async search => {
   const environment = await renderComponents();
-  act(() => environment.setOnline(false));
+  await runAction(() => environment.setOnline(false));
 
   await enterSearch(environment, search);
 
@@ -76,16 +77,16 @@ test('finds a batch whose weld is not among the cached ones', async () => {
   const environment = await renderComponents([tee, ...newerWelds]);
   await enterSearch(environment, '4711');
 
-  await pressByRole('button', /Welds of this batch/);
+  await pressButton(/Welds of this batch/);
 
   expect(await screen.findByText('7001')).toBeVisible();
 });
 
 test('searches for a scanned barcode', async () => {
   const {device} = await renderComponents();
-  await pressByRole('button', 'Scan a label');
+  await pressButton('Scan a label');
 
-  act(() =>
+  await runAction(() =>
     device.camera.emitFrame([{symbology: 'other', value: TEE_BARCODE}]),
   );
 
@@ -95,16 +96,16 @@ test('searches for a scanned barcode', async () => {
 test('leads back to all components from a search without matches', async () => {
   await enterSearch(await renderComponents(), 'valve');
 
-  await pressByRole('button', 'Show all components');
+  await pressButton('Show all components');
 
   expect(getListedNames()).toEqual(['Coupler d110', 'Tee d110']);
 });
 
 test('opens the product and the cached welds of a component offline', async () => {
   const {setOnline} = await renderComponents();
-  act(() => setOnline(false));
+  await runAction(() => setOnline(false));
 
-  await pressByRole('button', /Tee d110/);
+  await pressButton(/Tee d110/);
 
   expect(
     await screen.findByText('9501 0732 1103 4085 2180 3377'),

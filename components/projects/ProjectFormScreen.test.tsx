@@ -1,9 +1,7 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 
 import {renderApp} from '../../test/renderApp';
-
-const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
+import {pressButton} from '../../test/userActions';
 
 async function openFormWithName(name) {
   const environment = await renderApp();

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildWeld} from '../../test/factories';
-import {pressByRole, renderProject} from '../../test/renderProject';
+import {renderProject} from '../../test/renderProject';
 import {createTestEnvironment} from '../../test/testEnvironment';
+import {pressButton} from '../../test/userActions';
 
 async function renderStatistics() {
   const marta = {welderId: 'marta', welderName: 'Marta Nowak'};
@@ -13,7 +14,7 @@ async function renderStatistics() {
     buildWeld({...marta, unitWeldNo: 7004, result: 'aborted'}),
   ];
   await renderProject(await createTestEnvironment({welds}));
-  await pressByRole('button', /Open statistics/);
+  await pressButton(/Open statistics/);
 }
 
 const getListedNumbers = () =>
@@ -28,7 +29,7 @@ test('computes the ok rate from the valid welds', async () => {
 test('pages the chart back to earlier welds', async () => {
   await renderStatistics();
 
-  await pressByRole('button', 'Earlier days');
+  await pressButton('Earlier days');
 
   expect(
     screen.getByLabelText(/(10 Jun|Jun 10): 1 OK, 0 failed/),
@@ -38,7 +39,7 @@ test('pages the chart back to earlier welds', async () => {
 test('opens the welds of a group with their totals', async () => {
   await renderStatistics();
 
-  await pressByRole('button', /Marta Nowak/);
+  await pressButton(/Marta Nowak/);
 
   expect(await screen.findByText('2 welds · 1 OK · 1 failed')).toBeVisible();
   expect(getListedNumbers()).toEqual([7004, 7003]);
@@ -46,9 +47,9 @@ test('opens the welds of a group with their totals', async () => {
 
 test('reverses the welds of a group with the sort toggle', async () => {
   await renderStatistics();
-  await pressByRole('button', /Marta Nowak/);
+  await pressButton(/Marta Nowak/);
 
-  await pressByRole('button', 'Show oldest first');
+  await pressButton('Show oldest first');
 
   await screen.findByText('7003');
   expect(getListedNumbers()).toEqual([7003, 7004]);

@@ -1,9 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {buildProject, captureWeld, USER_ID} from '../../test/factories';
-import {flushPromises} from '../../test/fakes/manualClock';
 import {renderScreen} from '../../test/renderScreen';
 import {createTestEnvironment} from '../../test/testEnvironment';
+import {pressButton, runAction} from '../../test/userActions';
 import {SyncQueueScreen} from './SyncQueueScreen';
 import {useSyncBanners} from './useSyncBanners';
 
@@ -17,15 +17,7 @@ async function renderWithWeld(environment) {
     environment,
   });
   const weld = await captureWeld(device.files, {unitWeldNo: 1248});
-  await act(async () => {
-    await userServices.sync.enqueueWeld(weld);
-    await flushPromises();
-  });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await act(flushPromises);
+  await runAction(() => userServices.sync.enqueueWeld(weld));
 }
 
 async function renderRejectedWeld() {
@@ -64,7 +56,7 @@ test('lists the record and its photo while offline', async () => {
 test('shows the cause of a failure and counts down to the next try', async () => {
   const {clock} = await renderFailedWeld();
 
-  await act(() => clock.advanceTime(1000));
+  await runAction(() => clock.advanceTime(1000));
 
   expect(screen.getByText('Server not reachable')).toBeOnTheScreen();
   expect(screen.getByText('Next try in 4 s')).toBeOnTheScreen();

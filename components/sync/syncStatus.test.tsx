@@ -1,9 +1,10 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {captureWeld, PROJECT_ID} from '../../test/factories';
 import {renderApp} from '../../test/renderApp';
 import {renderScreen} from '../../test/renderScreen';
 import {createTestEnvironment} from '../../test/testEnvironment';
+import {runAction} from '../../test/userActions';
 import {openPairedProject} from '../../test/wizardPage';
 import {SyncBadge} from './SyncBadge';
 
@@ -15,9 +16,9 @@ test('counts an unsent weld with two photos once, for its project only', async (
     </>,
   );
   const weld = await captureWeld(device.files, {photoCount: 2});
-  act(() => setOnline(false));
+  await runAction(() => setOnline(false));
 
-  await act(() => userServices.sync.enqueueWeld(weld));
+  await runAction(() => userServices.sync.enqueueWeld(weld));
 
   expect(screen.getByText('1 to send')).toBeOnTheScreen();
   expect(screen.getByText('Synced')).toBeOnTheScreen();
@@ -26,7 +27,7 @@ test('counts an unsent weld with two photos once, for its project only', async (
 test('shows the cached projects and the offline notice after an offline start', async () => {
   const environment = await renderApp();
   await screen.findByText('Bypass Road North');
-  await act(() => environment.clock.advanceTime(1000));
+  await runAction(() => environment.clock.advanceTime(1000));
   screen.unmount();
   environment.setOnline(false);
 
@@ -47,7 +48,7 @@ test('explains the sign-in after the server has ended the session', async () => 
 
 test('counts unsent welds in the project header and leads to the queue', async () => {
   const page = await openPairedProject();
-  act(() => page.setOnline(false));
+  await runAction(() => page.setOnline(false));
   await page.recordWeld();
   expect(screen.getByText('0 welds · 1 to send')).toBeOnTheScreen();
 

@@ -1,10 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {renderApp} from '../../test/renderApp';
 import {addInvite} from '../../test/teamFactories';
 import {createTestEnvironment} from '../../test/testEnvironment';
-import {pressButton, signIn} from '../../test/userActions';
+import {pressButton, runAction, signIn} from '../../test/userActions';
 
 const INVITE_TEXT = 'Katrin Vogel invited you as a viewer.';
 
@@ -25,7 +25,7 @@ function launchFromUrl(environment, url) {
 }
 
 function emitUrl(url) {
-  act(() => {
+  return runAction(() => {
     for (const [, listener] of Linking.addEventListener.mock.calls) {
       listener({url});
     }
@@ -58,7 +58,7 @@ test('opens a link that arrives while the app is running', async () => {
   await renderApp(environment);
   await screen.findByRole('tab', {name: 'Active'});
 
-  emitUrl(url);
+  await emitUrl(url);
 
   expect(await findInviteHeading()).toBeOnTheScreen();
 });
@@ -112,7 +112,7 @@ test('keeps a link opened while signed out through sign-in and the first profile
     {isSignedIn: false},
   );
   await renderApp(environment);
-  emitUrl(url);
+  await emitUrl(url);
 
   await signIn(environment, invite.email);
   fireEvent.changeText(await screen.findByLabelText('Your name'), 'Ines');

@@ -1,12 +1,21 @@
 import {useEffect} from 'react';
-import {LogBox, StyleSheet, View} from 'react-native';
-import {Notifier, NotifierRoot} from 'react-native-notifier';
+import {StyleSheet, View} from 'react-native';
+import {
+  Notifier,
+  type NotifierProps,
+  NotifierRoot,
+} from 'react-native-notifier';
 import {useStore} from 'zustand';
 
 import {currentBanner} from './showBanner';
 
-// Until the first banner, the notifier renders its default one off screen.
-LogBox.ignoreLogs(['SafeAreaView has been deprecated']);
+/** Starts empty. The default banner uses React Native's deprecated `SafeAreaView`. */
+class EmptyNotifierRoot extends NotifierRoot {
+  constructor(props: NotifierProps) {
+    super(props);
+    this.state = {...this.state, Component: () => null};
+  }
+}
 
 /** Draws the banners of `showBanner`. */
 export function BannerHost() {
@@ -22,7 +31,7 @@ export function BannerHost() {
   return (
     // The idle notifier keeps a button off screen, which a screen reader would reach.
     <View aria-hidden={isIdle} style={[StyleSheet.absoluteFill, styles.host]}>
-      <NotifierRoot />
+      <EmptyNotifierRoot />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import {AccessibilityInfo} from 'react-native';
 
 import {InlineError} from './FieldFrame';
 
-it('announces an error to the screen reader', () => {
+test('announces an error to the screen reader', () => {
   render(<InlineError message="At least one photo required" />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(

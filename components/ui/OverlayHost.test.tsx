@@ -1,10 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {Modal} from 'react-native';
 
 import {renderScreen} from '../../test/renderScreen';
-import {pressButton} from '../../test/userActions';
+import {pressButton, runAction} from '../../test/userActions';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {Menu} from './Menu';
@@ -42,7 +42,7 @@ async function renderOpenMenu() {
   return rendered;
 }
 
-it('replaces a menu with a dialog without presenting a native modal', async () => {
+test('replaces a menu with a dialog without presenting a native modal', async () => {
   await renderOpenMenu();
 
   await pressButton('Remove');
@@ -52,21 +52,21 @@ it('replaces a menu with a dialog without presenting a native modal', async () =
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
-it('hides the screen behind an overlay from screen readers', async () => {
+test('hides the screen behind an overlay from screen readers', async () => {
   await renderOpenMenu();
 
   expect(screen.queryByRole('button', {name: 'More'})).toBeNull();
 });
 
-it('closes the overlay on the back button', async () => {
+test('closes the overlay on the back button', async () => {
   const {device} = await renderOpenMenu();
 
-  act(() => device.backButton.pressBack());
+  await runAction(() => device.backButton.pressBack());
 
   expect(screen.getByRole('button', {name: 'More'})).toBeOnTheScreen();
 });
 
-it('closes the overlay on the escape gesture of VoiceOver', async () => {
+test('closes the overlay on the escape gesture of VoiceOver', async () => {
   await renderOpenMenu();
 
   fireEvent(screen.getByLabelText('Actions'), 'accessibilityEscape');
@@ -74,10 +74,10 @@ it('closes the overlay on the escape gesture of VoiceOver', async () => {
   expect(screen.getByRole('button', {name: 'More'})).toBeOnTheScreen();
 });
 
-it('shows a banner while an overlay is open', async () => {
+test('shows a banner while an overlay is open', async () => {
   await renderOpenMenu();
 
-  act(() => showBanner({tone: 'failed', message: 'Upload failed'}));
+  await runAction(() => showBanner({tone: 'failed', message: 'Upload failed'}));
 
   expect(screen.getByText('Upload failed')).toBeOnTheScreen();
 });

@@ -24,10 +24,10 @@ function showKeyboardForInput(y: number, height: number) {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('scrolls to an input that the keyboard has pushed out of view', () => {
+test('scrolls to an input that the keyboard has pushed out of view', () => {
   expect(showKeyboardForInput(400, 100)).toHaveBeenCalledWith({y: 232});
 });
 
-it('does not scroll for an input that is still in view', () => {
+test('does not scroll for an input that is still in view', () => {
   expect(showKeyboardForInput(100, 50)).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import type {CreateApi} from '../../services/api/Api';
 import {ApiError} from '../../services/api/ApiError';
@@ -10,12 +10,13 @@ import {
   captureWeld,
   PROJECT_ID,
 } from '../../test/factories';
-import {renderScreen} from '../../test/renderScreen';
 import {publishWeld, renderProject} from '../../test/renderProject';
+import {renderScreen} from '../../test/renderScreen';
 import {
   createTestEnvironment,
   type TestEnvironment,
 } from '../../test/testEnvironment';
+import {runAction} from '../../test/userActions';
 import {openPairedProject} from '../../test/wizardPage';
 import {ProjectProvider} from '../projects/ProjectProvider';
 import {LiveScreen} from './LiveScreen';
@@ -46,7 +47,7 @@ async function renderFeedWithoutSocket() {
 }
 
 const advanceTime = ({clock}: TestEnvironment, durationMs: number) =>
-  act(() => clock.advanceTime(durationMs));
+  await runAction(() => clock.advanceTime(durationMs));
 
 test('invites a welder to record the first weld', async () => {
   await renderFeed([]);
@@ -144,10 +145,10 @@ test('finds a note by polling while the socket is down', async () => {
 
 test('catches up on the welds that it missed while offline', async () => {
   const environment = await renderFeed();
-  act(() => environment.setOnline(false));
+  await runAction(() => environment.setOnline(false));
   await publishWeld(environment, newWeld);
 
-  act(() => environment.setOnline(true));
+  await runAction(() => environment.setOnline(true));
 
   expect(await screen.findByText('7002')).toBeVisible();
 });
@@ -168,7 +169,7 @@ test('shows a renamed project without a refresh', async () => {
   const {backend} = await renderFeed();
 
   backend.state.projects = [buildProject({name: 'Bypass Road South'})];
-  backend.publishEvent(PROJECT_ID, {type: 'project'});
+  await runAction(() => backend.publishEvent(PROJECT_ID, {type: 'project'}));
 
   expect(
     await screen.findByRole('heading', {name: 'Bypass Road South'}),
@@ -179,7 +180,7 @@ test('closes the project when the user is removed from it', async () => {
   const {backend} = await renderFeed();
 
   backend.state.memberships = [];
-  backend.publishEvent(PROJECT_ID, {type: 'team'});
+  await runAction(() => backend.publishEvent(PROJECT_ID, {type: 'team'}));
 
   expect(await screen.findByText('No access')).toBeVisible();
   expect(screen.queryByText('7001')).toBeNull();
@@ -193,13 +194,13 @@ test('lists and counts an unsent weld once, before and after its upload', async 
     </ProjectProvider>,
   );
   await screen.findByText('No welds yet');
-  act(() => setOnline(false));
+  await runAction(() => setOnline(false));
   const capturedWeld = await captureWeld(device.files, {unitWeldNo: 7002});
-  await act(() => userServices.sync.enqueueWeld(capturedWeld));
+  await runAction(() => userServices.sync.enqueueWeld(capturedWeld));
   expect(screen.getByText('On this phone')).toBeVisible();
   expect(await screen.findByLabelText(/Today: 1 OK/)).toBeVisible();
 
-  act(() => setOnline(true));
+  await runAction(() => setOnline(true));
   await waitFor(() =>
     expect(userServices.sync.hasWeld(capturedWeld.id)).toBe(false),
   );
@@ -210,7 +211,7 @@ test('lists and counts an unsent weld once, before and after its upload', async 
 
 test('counts offline a weld that was sent while its project was closed', async () => {
   const page = await openPairedProject();
-  act(() => page.setOnline(false));
+  await runAction(() => page.setOnline(false));
   await page.recordWeld();
   await page.press('Back');
   await page.runAction(() => page.setOnline(true));

@@ -1,13 +1,10 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import type {Project, Weld} from '../../../models/api';
 import {buildProject, buildWeld} from '../../../test/factories';
-import {
-  pressByRole,
-  publishWeld,
-  renderProject,
-} from '../../../test/renderProject';
+import {publishWeld, renderProject} from '../../../test/renderProject';
 import {createTestEnvironment} from '../../../test/testEnvironment';
+import {pressButton, runAction} from '../../../test/userActions';
 import {openPairedProject} from '../../../test/wizardPage';
 
 const weld = buildWeld({unitWeldNo: 7002});
@@ -36,7 +33,7 @@ async function renderFeed(
   return renderProject(environment);
 }
 
-const openWeld = () => pressByRole('button', /7002/);
+const openWeld = () => pressButton(/7002/);
 
 async function renderDetail(...options: Parameters<typeof renderFeed>) {
   const environment = await renderFeed(...options);
@@ -45,8 +42,8 @@ async function renderDetail(...options: Parameters<typeof renderFeed>) {
 }
 
 async function selectAction(name: string) {
-  await pressByRole('button', 'Weld actions');
-  await pressByRole('button', name);
+  await pressButton('Weld actions');
+  await pressButton(name);
 }
 
 test('shows an ambient temperature of zero as a value', async () => {
@@ -88,14 +85,14 @@ test('explains why a weld without a position has no map', async () => {
 test('shows the distance from the phone', async () => {
   const {device} = await renderDetail({lat: 48, lng: 9});
 
-  act(() => device.location.emitFix({lat: 48.001, lng: 9}));
+  await runAction(() => device.location.emitFix({lat: 48.001, lng: 9}));
 
   expect(await screen.findByText('111 m from here')).toBeVisible();
 });
 
 test('opens offline from the cached feed', async () => {
   const {setOnline} = await renderFeed();
-  act(() => setOnline(false));
+  await runAction(() => setOnline(false));
 
   await openWeld();
 
@@ -107,13 +104,13 @@ test('opens offline from the cached feed', async () => {
 
 test('shows a viewed photo offline', async () => {
   const {setOnline} = await renderDetail();
-  await pressByRole('button', 'Photo 1 of 1');
-  await pressByRole('button', 'Close');
-  await pressByRole('button', 'Back');
-  act(() => setOnline(false));
+  await pressButton('Photo 1 of 1');
+  await pressButton('Close');
+  await pressButton('Back');
+  await runAction(() => setOnline(false));
 
   await openWeld();
-  await pressByRole('button', 'Photo 1 of 1');
+  await pressButton('Photo 1 of 1');
 
   await waitFor(() => {
     const sources = screen
@@ -136,7 +133,7 @@ test('asks for a new link when the link of a photo has expired', async () => {
       : Promise.reject(new Error('Status 403')),
   );
 
-  await pressByRole('button', 'Photo 1 of 1');
+  await pressButton('Photo 1 of 1');
 
   await waitFor(() =>
     expect(device.files.getPaths()).toContain('cache/photo-photo-1-full.jpg'),
@@ -168,7 +165,7 @@ test('requires a reason to mark a weld invalid', async () => {
   await selectAction('Mark as invalid');
   fireEvent.changeText(screen.getByLabelText('Reason'), '  \n');
 
-  await pressByRole('button', 'Mark invalid');
+  await pressButton('Mark invalid');
 
   expect(await screen.findByText('Enter the reason.')).toBeVisible();
 });
@@ -179,7 +176,7 @@ test('keeps a typed note when saving fails', async () => {
   fireEvent.changeText(screen.getByLabelText('Note'), 'Check the clamp');
   backend.setNetworkMode('offline');
 
-  await pressByRole('button', 'Save note');
+  await pressButton('Save note');
 
   expect(await screen.findByText(/cannot be reached/)).toBeVisible();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Check the clamp');
@@ -190,8 +187,8 @@ test('keeps a typed note when the user declines to discard it', async () => {
   await selectAction('Add a note');
   fireEvent.changeText(screen.getByLabelText('Note'), 'Check the clamp');
 
-  await pressByRole('button', 'Cancel');
-  await pressByRole('button', 'Keep editing');
+  await pressButton('Cancel');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Check the clamp');
 });
@@ -203,11 +200,11 @@ test.each<[string, Partial<Project>]>([
 ])('offers no review actions to %s', async (_, project) => {
   const environment = await renderDetail({}, {role: project.role ?? 'manager'});
   environment.backend.state.projects = [buildProject(project)];
-  await act(async () =>
+  await runAction(() =>
     environment.backend.publishEvent(weld.projectId, {type: 'project'}),
   );
 
-  await pressByRole('button', 'Weld actions');
+  await pressButton('Weld actions');
 
   await waitFor(() =>
     expect(screen.queryByRole('button', {name: /note|invalid/})).toBeNull(),
