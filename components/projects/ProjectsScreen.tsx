@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 
 import type {Project} from '../../models/api';
+import {type ProjectOrder, sortProjects} from '../../models/projectOrder';
 import {FLOATING_SHADOW, PAGE_MARGIN} from '../../stylesheets/tokens';
 import {DraftRow} from '../new-weld/DraftRow';
 import {useCurrentUser} from '../ServicesContext';
@@ -17,18 +18,18 @@ import {ProjectRow} from './ProjectRow';
 import {ProjectsEmptyState} from './ProjectsEmptyState';
 import {useProjectList} from './useProjectList';
 
-type Props = {status: Project['status']};
+type Props = {status: Project['status']; order: ProjectOrder};
 
-export function ProjectsScreen({status}: Props) {
+export function ProjectsScreen(props: Props) {
   return (
     <Screen>
-      <ProjectList status={status} />
+      <ProjectList {...props} />
     </Screen>
   );
 }
 
-function ProjectList({status}: Props) {
-  const {t} = useTranslation();
+function ProjectList({status, order}: Props) {
+  const {t, i18n} = useTranslation();
   const navigation = useNavigation();
   const {canCreateProjects} = useCurrentUser();
   const {query, receivedInvites, refetch} = useProjectList();
@@ -43,9 +44,11 @@ function ProjectList({status}: Props) {
       </>
     );
   }
-  const projects = query.data
-    .filter(project => project.status === status)
-    .sort(compareByLastActivity);
+  const projects = sortProjects(
+    query.data.filter(project => project.status === status),
+    order,
+    i18n.language,
+  );
   if (projects.length === 0 && invites.length === 0) {
     return (
       <>
@@ -101,12 +104,6 @@ function ProjectList({status}: Props) {
       )}
     </>
   );
-}
-
-function compareByLastActivity(first: Project, second: Project): number {
-  const getTimeMs = (project: Project) =>
-    Date.parse(project.lastWeldAt ?? project.createdAt);
-  return getTimeMs(second) - getTimeMs(first);
 }
 
 const styles = StyleSheet.create({

@@ -8,8 +8,8 @@ import type {WeldFilter} from '../../models/weldList';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {Header} from '../ui/Header';
-import {IconButton} from '../ui/IconButton';
 import {Screen} from '../ui/Screen';
+import {SortToggle} from '../ui/SortToggle';
 import {LastUpdateNotice} from './LastUpdateNotice';
 import {WeldList} from './WeldList';
 
@@ -19,20 +19,28 @@ type Props = {title: string; filter: WeldFilter; listHeader?: ReactElement};
 export function FilteredWeldList({title, filter, listHeader}: Props) {
   const {t} = useTranslation();
   const project = useCurrentProject();
-  const [isOldestFirst, setIsOldestFirst] = useState(false);
+  const [order, setOrder] = useState<'newest' | 'oldest'>('newest');
   const sortedFilter = useMemo<WeldFilter>(
-    () => (isOldestFirst ? {...filter, order: 'oldest'} : filter),
-    [filter, isOldestFirst],
+    () => (order === 'oldest' ? {...filter, order} : filter),
+    [filter, order],
   );
 
   const sortToggle = (
-    <IconButton
-      variant="bar"
-      icon={isOldestFirst ? ArrowUpNarrowWide : ArrowDownWideNarrow}
-      label={t(
-        isOldestFirst ? 'welds.showNewestFirst' : 'welds.showOldestFirst',
-      )}
-      onPress={() => setIsOldestFirst(!isOldestFirst)}
+    <SortToggle
+      value={order}
+      options={[
+        {
+          order: 'newest',
+          icon: ArrowDownWideNarrow,
+          label: t('welds.showNewestFirst'),
+        },
+        {
+          order: 'oldest',
+          icon: ArrowUpNarrowWide,
+          label: t('welds.showOldestFirst'),
+        },
+      ]}
+      onChange={setOrder}
     />
   );
   return (

@@ -7,7 +7,8 @@ export const projectJourneys: Record<string, Journey> = {
   'project list and form': {
     scenes: {
       projects: phone => phone.waitForText(BUSY_PROJECT.name),
-      'project-form-error': phone =>
+      'projects-by-name': phone => phone.pressKeys('projects.sortByName'),
+'project-form-error': phone =>
         phone.pressKeys('projects.create', 'projects.save'),
       'project-form-discard-dialog': async phone => {
         await phone.fillField('projects.name', 'Harbour pumping station');

@@ -13,6 +13,8 @@ export const projects = {
   lastWeldAt: 'Zuletzt um {{time}}',
   lastWeldYesterday: 'Zuletzt gestern',
   lastWeldOn: 'Zuletzt am {{date}}',
+  sortByActivity: 'Nach letzter Aktivität sortieren',
+  sortByName: 'Nach Name sortieren',
   emptyTitle: 'Noch keine Projekte',
   noActiveTitle: 'Keine aktiven Projekte',
   emptyManagerMessage:

@@ -15,6 +15,8 @@ export const projects = {
   lastWeldAt: 'Last weld at {{time}}',
   lastWeldYesterday: 'Last weld yesterday',
   lastWeldOn: 'Last weld {{date}}',
+  sortByActivity: 'Sort by recent activity',
+  sortByName: 'Sort by name',
   emptyTitle: 'No projects yet',
   noActiveTitle: 'No active projects',
   emptyManagerMessage:

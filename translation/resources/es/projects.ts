@@ -19,6 +19,8 @@ export const projects = {
   lastWeldAt: 'Última: hoy, {{time}}',
   lastWeldYesterday: 'Última: ayer',
   lastWeldOn: 'Última: {{date}}',
+  sortByActivity: 'Ordenar por actividad reciente',
+  sortByName: 'Ordenar por nombre',
   emptyTitle: 'Aún no hay proyectos',
   noActiveTitle: 'No hay proyectos activos',
   emptyManagerMessage:

@@ -19,6 +19,8 @@ export const projects = {
   lastWeldAt: 'Dernière à {{time}}',
   lastWeldYesterday: 'Dernière hier',
   lastWeldOn: 'Dernière le {{date}}',
+  sortByActivity: 'Trier par activité récente',
+  sortByName: 'Trier par nom',
   emptyTitle: 'Pas encore de projet',
   noActiveTitle: 'Aucun projet en cours',
   emptyManagerMessage:

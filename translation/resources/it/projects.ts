@@ -19,6 +19,8 @@ export const projects = {
   lastWeldAt: 'Ultima: oggi, {{time}}',
   lastWeldYesterday: 'Ultima: ieri',
   lastWeldOn: 'Ultima: {{date}}',
+  sortByActivity: 'Ordina per attività recente',
+  sortByName: 'Ordina per nome',
   emptyTitle: 'Ancora nessun progetto',
   noActiveTitle: 'Nessun progetto attivo',
   emptyManagerMessage:

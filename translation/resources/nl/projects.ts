@@ -16,6 +16,8 @@ export const projects = {
   lastWeldAt: 'Laatste las om {{time}}',
   lastWeldYesterday: 'Laatste las gisteren',
   lastWeldOn: 'Laatste las {{date}}',
+  sortByActivity: 'Sorteren op recente activiteit',
+  sortByName: 'Sorteren op naam',
   emptyTitle: 'Nog geen projecten',
   noActiveTitle: 'Geen actieve projecten',
   emptyManagerMessage:
