@@ -31,6 +31,11 @@ export function EmailForm({initialEmail, hasPendingInvite, onCodeSent}: Props) {
     onError: cause => setError(getErrorText(cause)),
   });
 
+  function changeText(nextText: string) {
+    setText(nextText);
+    setError(undefined);
+  }
+
   function submitEmail() {
     const email = parseEmail(text);
     setError(email === null ? t('common.invalidEmail') : undefined);
@@ -53,7 +58,7 @@ export function EmailForm({initialEmail, hasPendingInvite, onCodeSent}: Props) {
         autoComplete="email"
         value={text}
         error={error}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={submitEmail}
       />
       <Button

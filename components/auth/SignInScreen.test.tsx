@@ -31,6 +31,15 @@ test('names the problem with an incomplete email address', async () => {
   );
 });
 
+test('drops the error once the address is edited', async () => {
+  await renderSignedOut();
+  submitEmail('jonas@example');
+
+  fireEvent.changeText(screen.getByLabelText('Email'), 'jonas@example.com');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('keeps the address and says why when the server cannot be reached', async () => {
   const {backend} = await renderSignedOut();
   backend.setNetworkMode('offline');

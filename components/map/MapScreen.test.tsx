@@ -4,7 +4,7 @@ import {buildWeld, PROJECT_ID} from '../../test/factories';
 import {renderProject} from '../../test/renderProject';
 import {renderScreen} from '../../test/renderScreen';
 import {createTestEnvironment} from '../../test/testEnvironment';
-import {pressButton, pressByRole} from '../../test/userActions';
+import {pressButton, pressByRole, runAction} from '../../test/userActions';
 import {ProjectProvider} from '../projects/ProjectProvider';
 import {MapScreen} from './MapScreen';
 
@@ -80,4 +80,21 @@ test('explains a denied location permission when asked for the own position', as
   expect(
     await screen.findByText(/allow Trenchlog to use your location/),
   ).toBeOnTheScreen();
+});
+
+test('drops the own position when another tab is opened', async () => {
+  const {device} = await renderProject(
+    await createTestEnvironment({welds: [buildWeld()]}),
+  );
+  await pressByRole('tab', /Map/);
+  await findButton('OK weld');
+  await runAction(() =>
+    device.location.emitFix({lat: buildWeld().lat, lng: buildWeld().lng}),
+  );
+  expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
+
+  await pressByRole('tab', /Team/);
+  await pressByRole('tab', /Map/);
+
+  expect(screen.queryByLabelText('Your position')).toBeNull();
 });

@@ -16,23 +16,31 @@ export function useOwnPosition(isActive: boolean) {
 
   useEffect(() => {
     if (isActive) {
-      void permissions
-        .checkPermission('location')
-        .then(status => setIsPermitted(isGranted(status)));
+      permissions.checkPermission('location').then(
+        status => setIsPermitted(isGranted(status)),
+        () => setIsPermitted(false),
+      );
     }
   }, [isActive, permissions]);
 
   useEffect(() => {
     if (isActive && isPermitted) {
-      return location.watchLocation(nextFix => {
+      const stopWatching = location.watchLocation(nextFix => {
         setFix(nextFix);
         setError(null);
       }, setError);
+      return () => {
+        stopWatching();
+        // The phone may have moved by the time that the watch starts again.
+        setFix(null);
+      };
     }
   }, [isActive, isPermitted, location]);
 
   async function requestPosition() {
-    const status = await permissions.requestPermission('location');
+    const status = await permissions
+      .requestPermission('location')
+      .catch(() => 'blocked' as const);
     setIsPermitted(isGranted(status));
     if (!isGranted(status)) {
       setError('denied');

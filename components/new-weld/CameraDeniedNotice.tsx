@@ -1,22 +1,19 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../ServicesContext';
 import {Notice} from '../ui/Notice';
+import {useSettingsAction} from '../useSettingsAction';
 
 export function CameraDeniedNotice({message}: {message: string}) {
   const {t} = useTranslation();
-  const {permissions} = useServices().device;
+  const settingsAction = useSettingsAction();
   return (
     <Notice
       tone="warning"
       icon={CameraOff}
       title={t('wizard.camera.deniedTitle')}
       message={message}
-      action={{
-        label: t('common.openSettings'),
-        onPress: () => permissions.openSettings(),
-      }}
+      action={settingsAction}
     />
   );
 }

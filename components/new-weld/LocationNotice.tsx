@@ -3,21 +3,19 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Draft} from '../../models/draft';
-import {useServices, useUserServices} from '../ServicesContext';
+import {useUserServices} from '../ServicesContext';
 import {Notice} from '../ui/Notice';
+import {useSettingsAction} from '../useSettingsAction';
 
 /** Explains why the phone gives no precise position. Renders nothing if it does. */
 export function LocationNotice({draft}: {draft: Draft}) {
   const {t} = useTranslation();
-  const {permissions} = useServices().device;
+  const settingsAction = useSettingsAction();
   const problem = useStore(
     useUserServices().draft.position.store,
     state => state.problem,
   );
-  const settingsAction = {
-    label: t('common.openSettings'),
-    onPress: () => permissions.openSettings(),
-  };
+
   return (
     problem && (
       <Notice

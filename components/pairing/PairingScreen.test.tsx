@@ -61,3 +61,30 @@ test('links to the settings when Bluetooth is denied', async () => {
 
   expect(environment.device.permissions.getOpenSettingsCount()).toBe(1);
 });
+
+it('links to the settings when the permission check fails', async () => {
+  const environment = await createTestEnvironment();
+  jest
+    .spyOn(environment.device.permissions, 'checkPermission')
+    .mockRejectedValue(new Error('No activity'));
+
+  await renderScreen(<PairingScreen />, {environment});
+
+  expect(
+    await screen.findByRole('button', {name: 'Open settings'}),
+  ).toBeOnTheScreen();
+});
+
+it('shows an error when the settings cannot be opened', async () => {
+  const environment = await createTestEnvironment();
+  const {permissions} = environment.device;
+  permissions.setStatus('bluetooth', 'blocked');
+  jest
+    .spyOn(permissions, 'openSettings')
+    .mockRejectedValue(new Error('No activity'));
+  await renderScreen(<PairingScreen />, {environment});
+
+  await pressButton('Open settings');
+
+  expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
+});

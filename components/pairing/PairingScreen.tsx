@@ -12,6 +12,7 @@ import {Header} from '../ui/Header';
 import {Screen} from '../ui/Screen';
 import {SkeletonRows} from '../ui/SkeletonRows';
 import {usePermission} from '../usePermission';
+import {useSettingsAction} from '../useSettingsAction';
 import {ConnectionCard} from './ConnectionCard';
 import {NearbyUnits} from './NearbyUnits';
 import {useIsUnitConnected} from './useIsUnitConnected';
@@ -46,7 +47,8 @@ export function PairingScreen() {
 
 function PairingContent() {
   const {t} = useTranslation();
-  const {device, unit} = useServices();
+  const {unit} = useServices();
+  const settingsAction = useSettingsAction();
   const permission = usePermission('bluetooth');
   const radioState = useStore(unit.store, state => state.bluetooth);
   const state =
@@ -65,12 +67,7 @@ function PairingContent() {
         title={t(`pairing.bluetooth.${state}Title`)}
         message={t(`pairing.bluetooth.${state}Message`)}
       >
-        {state === 'denied' && (
-          <Button
-            label={t('common.openSettings')}
-            onPress={() => device.permissions.openSettings()}
-          />
-        )}
+        {state === 'denied' && <Button {...settingsAction} />}
       </EmptyState>
     );
   }

@@ -78,6 +78,18 @@ describe('deletion', () => {
     expect(getStatus(services)).toBe('signedIn');
   });
 
+  test('offers no way to cancel a request that is already sent', async () => {
+    const {device, services} = await renderScreen(<DeleteAccountScreen />);
+    jest
+      .spyOn(services.api.deletion, 'requestDeletion')
+      .mockReturnValue(new Promise(() => {}));
+    await confirmDeletion();
+
+    await runAction(() => device.backButton.pressBack());
+
+    expect(screen.getByRole('button', {name: 'Cancel'})).toBeDisabled();
+  });
+
   test('is blocked until unsent welds are discarded', async () => {
     const rendered = await renderScreen(<DeleteAccountScreen />);
     const findSubmit = () =>

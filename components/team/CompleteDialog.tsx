@@ -35,7 +35,8 @@ export function CompleteDialog({onClose}: {onClose: () => void}) {
       message={t('completion.completeMessage')}
       error={complete.errorText}
       confirmLabel={t('completion.complete')}
-      isBusy={check.isLoading || complete.isPending}
+      isLoading={check.isLoading}
+      isBusy={complete.isPending}
       onConfirm={() => complete.mutate()}
       onCancel={onClose}
     >

@@ -92,7 +92,7 @@ function InviteForm() {
           hint={t('invites.emailHint')}
           value={form.emailText}
           error={form.emailError}
-          onChangeText={form.setEmailText}
+          onChangeText={form.changeEmailText}
         />
         <Section title={t('team.role')}>
           <RolePicker

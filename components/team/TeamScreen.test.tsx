@@ -4,7 +4,7 @@ import {buildProject, buildWeld} from '../../test/factories';
 import {renderApp} from '../../test/renderApp';
 import {addInvite, addMember} from '../../test/teamFactories';
 import {createTestEnvironment} from '../../test/testEnvironment';
-import {pressButton} from '../../test/userActions';
+import {pressButton, runAction} from '../../test/userActions';
 
 const COMPLETED = {status: 'completed', completedAt: '2025-03-10T12:00:00Z'};
 
@@ -121,6 +121,18 @@ describe('invites', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+  });
+
+  test('drops the refusal once the address is edited', async () => {
+    await openTeam(await createEnvironment());
+    await submitInvite('jonas@example.com');
+    await screen.findByRole('alert');
+
+    await runAction(() =>
+      fireEvent.changeText(screen.getByLabelText('Email'), 'ines@example.com'),
+    );
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('makes an expired invite pending by resending it', async () => {

@@ -27,6 +27,14 @@ export function useInviteForm() {
     hasErrorCode(send.error, 'validation_failed');
   const refusalText = isEmailRefused ? send.errorText : undefined;
 
+  function changeEmailText(text: string) {
+    setEmailText(text);
+    setIsEmailMalformed(false);
+    if (send.isError) {
+      send.reset();
+    }
+  }
+
   function submitInvite() {
     const email = parseEmail(emailText);
     setIsEmailMalformed(email === null);
@@ -37,7 +45,7 @@ export function useInviteForm() {
 
   return {
     emailText,
-    setEmailText,
+    changeEmailText,
     role,
     setRole,
     emailError: isEmailMalformed ? t('common.invalidEmail') : refusalText,

@@ -16,7 +16,10 @@ type Props = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** While the confirmed action runs. The dialog then stays open, so that its result is seen. */
   isBusy?: boolean;
+  /** While content that the user must read before confirming loads. */
+  isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 };
@@ -31,6 +34,7 @@ export function Dialog({
   cancelLabel,
   isDestructive = false,
   isBusy = false,
+  isLoading = false,
   onConfirm,
   onCancel,
 }: Props) {
@@ -42,13 +46,14 @@ export function Dialog({
         <Button
           variant={isDestructive ? 'destructive' : 'primary'}
           label={confirmLabel}
-          isBusy={isBusy}
+          isBusy={isBusy || isLoading}
           onPress={onConfirm}
           style={styles.action}
         />
         <Button
           variant="secondary"
           label={cancelLabel ?? t('common.cancel')}
+          isDisabled={isBusy}
           onPress={onCancel}
           style={styles.action}
         />
@@ -60,7 +65,11 @@ export function Dialog({
       label={title}
       position="center"
       footer={actions}
-      onDismiss={onCancel}
+      onDismiss={() => {
+        if (!isBusy) {
+          onCancel();
+        }
+      }}
     >
       <View style={styles.content}>
         <Text role="heading" variant="subtitle">

@@ -15,11 +15,11 @@ import {getPosition, isPositionInaccurate} from '../../../models/weld';
 import {useFormat} from '../../../translation/useFormat';
 import {MiniMap} from '../../map/MiniMap';
 import {useOwnPosition} from '../../map/useOwnPosition';
-import {useServices} from '../../ServicesContext';
 import {Button} from '../../ui/Button';
 import {Notice} from '../../ui/Notice';
 import {Section} from '../../ui/SectionLabel';
 import {Text} from '../../ui/Text';
+import {useSettingsAction} from '../../useSettingsAction';
 
 const METERS_IN_KILOMETER = 1000;
 
@@ -70,7 +70,7 @@ type DistanceProps = {position: Position; isActive: boolean};
 function DistanceFromHere({position, isActive}: DistanceProps) {
   const {t} = useTranslation();
   const {formatNumber} = useFormat();
-  const {permissions} = useServices().device;
+  const settingsAction = useSettingsAction();
   const isFocused = useIsFocused();
   const {fix, error, requestPosition} = useOwnPosition(isActive && isFocused);
   const [isRequested, setIsRequested] = useState(false);
@@ -90,11 +90,11 @@ function DistanceFromHere({position, isActive}: DistanceProps) {
     );
   }
   if (error && isRequested) {
-    const settingsAction = {
-      label: t('common.openSettings'),
+    const action = {
+      label: settingsAction.label,
       onPress: () => {
         setIsRequested(false);
-        void permissions.openSettings();
+        settingsAction.onPress();
       },
     };
     return (
@@ -102,7 +102,7 @@ function DistanceFromHere({position, isActive}: DistanceProps) {
         tone="warning"
         icon={LocateOff}
         message={t(`weldDetail.locationErrors.${error}`)}
-        action={error === 'denied' ? settingsAction : undefined}
+        action={error === 'denied' ? action : undefined}
       />
     );
   }
