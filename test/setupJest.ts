@@ -1,4 +1,4 @@
-import {cleanup, configure} from '@testing-library/react-native/pure';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 
 // The library measures native views, and ships this mock for Jest.
 jest.mock(
@@ -11,4 +11,4 @@ configure({asyncUtilTimeout: 10_000});
 
 // The automatic cleanup yields to the event loop before it unmounts, and a
 // timer of the tab bar or of react-query would then render outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);

@@ -42,12 +42,12 @@ test('sorts the projects by name with the sort toggle', async () => {
     buildProject({
       id: 'older',
       name: 'Abbey Lane',
-      lastWeldAt: '2026-06-01T08:00:00Z',
+      createdAt: '2026-06-01T08:00:00Z',
     }),
     buildProject({
       id: 'newer',
       name: 'Mill Lane',
-      lastWeldAt: '2026-06-02T08:00:00Z',
+      createdAt: '2026-06-02T08:00:00Z',
     }),
   ];
   const getListedNames = () =>

@@ -47,7 +47,7 @@ async function renderFeedWithoutSocket() {
 }
 
 const advanceTime = ({clock}: TestEnvironment, durationMs: number) =>
-  await runAction(() => clock.advanceTime(durationMs));
+  runAction(() => clock.advanceTime(durationMs));
 
 test('invites a welder to record the first weld', async () => {
   await renderFeed([]);
