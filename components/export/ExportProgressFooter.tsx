@@ -6,6 +6,7 @@ import {useTheme} from '../../stylesheets/theme';
 import {Button} from '../ui/Button';
 import {ProgressBar} from '../ui/ProgressBar';
 import {Text} from '../ui/Text';
+import {useAnnouncement} from '../ui/useAnnouncement';
 
 type Props = {progress: ExportProgress; onCancel: () => void};
 
@@ -13,11 +14,12 @@ export function ExportProgressFooter({progress, onCancel}: Props) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const label = t(`protocols.stages.${progress.stage}`);
+  useAnnouncement(label);
   return (
     <>
       <View style={styles.row}>
         <ActivityIndicator aria-hidden color={colors.accent} />
-        <Text variant="strong" aria-live="polite" style={styles.label}>
+        <Text variant="strong" style={styles.label}>
           {label}
         </Text>
         {/* At the end of the row, where a second tap on the Export button is unlikely to land. */}

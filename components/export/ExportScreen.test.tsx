@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {ApiError} from '../../services/api/ApiError';
 import {MAX_POLL_DELAY_MS} from '../../services/export/downloadExport';
@@ -239,4 +240,15 @@ test('mentions storage when the download fails', async () => {
   await runExport(clock);
 
   expect(screen.getByText(/free storage on this phone/)).toBeOnTheScreen();
+});
+
+test('announces the progress to the screen reader', async () => {
+  const {clock} = await renderExport();
+  jest.clearAllMocks();
+
+  await runExport(clock);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Creating the file',
+  );
 });

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {Draft} from '../../models/draft';
+import type {CapturedRecord, Draft} from '../../models/draft';
 import {
   MAX_BAR_FONT_SCALE,
   PAGE_MARGIN,
@@ -9,25 +9,26 @@ import {
 } from '../../stylesheets/tokens';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
+import {useAnnouncement} from '../ui/useAnnouncement';
 import {OUTCOME_STYLES} from '../welds/OutcomeBadge';
 
 /** The wizard advances by itself after the record, so the following steps show its result. */
 export function ResultNotice({draft: {record}}: {draft: Draft}) {
+  return record && <ResultStrip record={record} />;
+}
+
+function ResultStrip({record}: {record: CapturedRecord}) {
   const {t} = useTranslation();
-  if (!record) {
-    return null;
-  }
   const sentences = [
     t(`wizard.result.${record.result}`, {weldNo: record.unitWeldNo}),
     record.errorCode !== null &&
       t('wizard.review.errorCode', {code: record.errorCode}),
   ];
+  const text = sentences.filter(Boolean).join(' · ');
+  useAnnouncement(text);
   const {tone, icon} = OUTCOME_STYLES[record.result];
   return (
-    <View
-      aria-live="polite"
-      style={[styles.strip, {backgroundColor: SOLID_COLORS[tone]}]}
-    >
+    <View style={[styles.strip, {backgroundColor: SOLID_COLORS[tone]}]}>
       <Icon icon={icon} color="onSolid" strokeWidth={3} />
       <Text
         variant="strong"
@@ -35,7 +36,7 @@ export function ResultNotice({draft: {record}}: {draft: Draft}) {
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.text}
       >
-        {sentences.filter(Boolean).join(' · ')}
+        {text}
       </Text>
     </View>
   );

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {SAMPLE_FITTINGS} from '../../dev/samples/fittings';
 import {POSITION_TIMEOUT_MS} from '../../models/draftPosition';
@@ -65,6 +66,17 @@ describe('weld step', () => {
       expect(screen.queryByRole('button', {name: /Weld 1248/})).toBeNull();
     },
   );
+
+  test('announces the result to the screen reader', async () => {
+    const {advanceToWeld, runAction, unit} = await openPairedProject();
+    await advanceToWeld();
+
+    await runAction(() => unit.finishWeld('failed', 'E07'));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Weld 1248 failed · Error code E07',
+    );
+  });
 
   test('explains a counter reset and offers the unit’s records', async () => {
     const {advanceToWeld, runAction, unit} = await openPairedProject();

@@ -14,6 +14,7 @@ import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
+import {useAnnouncement} from '../ui/useAnnouncement';
 
 const APPEARANCES: Record<
   UnitConnection['phase'],
@@ -32,17 +33,19 @@ export function ConnectionCard() {
   const {unit, connection} = useStore(driver.store);
   const {phase} = connection;
   const {tone, icon} = APPEARANCES[phase];
+  const title = t(`pairing.phase.${phase}`);
+  useAnnouncement(title);
   const name = [unit?.name, unit?.serial].filter(Boolean).join(' · ');
   const unitText =
     phase === 'disconnected' ? t('pairing.lastUsed', {name}) : name;
 
   return (
-    <Card tone={tone} aria-live="polite" style={styles.card}>
+    <Card tone={tone} style={styles.card}>
       <View style={[styles.circle, {backgroundColor: SOLID_COLORS[tone]}]}>
         <Icon icon={icon} color="onSolid" size={34} />
       </View>
       <Text role="heading" variant="title" align="center">
-        {t(`pairing.phase.${phase}`)}
+        {title}
       </Text>
       <Text color="secondary" align="center">
         {unit ? unitText : t('pairing.chooseUnit')}

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {renderScreen} from '../../test/renderScreen';
 import {createTestEnvironment} from '../../test/testEnvironment';
@@ -87,4 +88,15 @@ it('shows an error when the settings cannot be opened', async () => {
   await pressButton('Open settings');
 
   expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
+});
+
+test('announces the connection to the screen reader', async () => {
+  await renderScreen(<PairingScreen />);
+  jest.clearAllMocks();
+
+  await pressButton('Connect to Van 2');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Connected',
+  );
 });
