@@ -52,17 +52,17 @@ export function UserServicesProvider({
       return;
     }
     let isCancelled = false;
-    let stop: Unsubscribe | undefined;
-    const created = createUserServices(services, userId);
-    void created.load().then(() => {
+    let stopServices: Unsubscribe | undefined;
+    const newServices = createUserServices(services, userId);
+    void newServices.load().then(() => {
       if (!isCancelled) {
-        stop = created.start();
-        setUserServices(created);
+        stopServices = newServices.start();
+        setUserServices(newServices);
       }
     });
     return () => {
       isCancelled = true;
-      stop?.();
+      stopServices?.();
       setUserServices(null);
     };
   }, [services, userId]);

@@ -1,14 +1,8 @@
-import {useEffect, useReducer} from 'react';
-
 import {useServices} from './ServicesContext';
+import {useDeviceTime} from './useDeviceTime';
 
-/** Returns the server-corrected time in Unix milliseconds, and renders again every `intervalMs`. */
+/** Like `useDeviceTime`, but corrected by the offset to the server's clock. */
 export function useCurrentTime(intervalMs: number): number {
-  const {device, serverClock} = useServices();
-  const [tickCount, countTick] = useReducer((count: number) => count + 1, 0);
-  useEffect(
-    () => device.clock.setTimer(countTick, intervalMs),
-    [device, intervalMs, tickCount],
-  );
-  return serverClock.getTimeMs();
+  useDeviceTime(intervalMs);
+  return useServices().serverClock.getTimeMs();
 }

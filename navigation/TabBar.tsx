@@ -46,15 +46,7 @@ function TabBar({state, descriptors, navigation, insets}: BottomTabBarProps) {
                 styles.tab,
                 {minWidth: `${MIN_TABS_PERCENT / state.routes.length}%`},
               ]}
-              onPress={() => {
-                // `useScrollToTop` listens for this event.
-                navigation.emit({
-                  type: 'tabPress',
-                  target: route.key,
-                  canPreventDefault: true,
-                });
-                navigation.navigate(route.name);
-              }}
+              onPress={() => navigation.navigate(route.name)}
             >
               <View
                 aria-hidden

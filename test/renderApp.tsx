@@ -6,8 +6,13 @@ import {createTestEnvironment, type TestEnvironment} from './testEnvironment';
 
 /** Renders the whole app. By default a manager with one project is signed in. */
 export async function renderApp(environment?: TestEnvironment) {
-  const used = environment ?? (await createTestEnvironment());
-  render(<App device={used.device} createApi={used.backend.createApi} />);
+  const testEnvironment = environment ?? (await createTestEnvironment());
+  render(
+    <App
+      device={testEnvironment.device}
+      createApi={testEnvironment.backend.createApi}
+    />,
+  );
   await act(flushPromises);
-  return used;
+  return testEnvironment;
 }

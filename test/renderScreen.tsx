@@ -31,11 +31,11 @@ export async function renderScreen(
   element: ReactElement,
   {environment, params}: RenderScreenOptions = {},
 ) {
-  const used = environment ?? (await createTestEnvironment());
-  initTranslation(used.device.locale.getLanguageTags());
+  const testEnvironment = environment ?? (await createTestEnvironment());
+  initTranslation(testEnvironment.device.locale.getLanguageTags());
   const services = createServices({
-    device: used.device,
-    createApi: used.backend.createApi,
+    device: testEnvironment.device,
+    createApi: testEnvironment.backend.createApi,
     i18n: i18next,
   });
   // Navigation to other screens ends up here.
@@ -74,5 +74,5 @@ export async function renderScreen(
   if (!userServices) {
     throw new Error('renderScreen needs an environment with isSignedIn true');
   }
-  return {...used, services, userServices, unhandledActions};
+  return {...testEnvironment, services, userServices, unhandledActions};
 }

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useErrorText} from '../../translation/useErrorText';
 import {useServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
-import {InlineError} from '../ui/FieldFrame';
+import {InlineError} from '../ui/InlineError';
 import {showBanner} from '../ui/showBanner';
 import {Text} from '../ui/Text';
 import {CODE_LENGTH, CodeInput} from './CodeInput';

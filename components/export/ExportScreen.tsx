@@ -4,7 +4,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
-import {toCalendarDate} from '../../models/calendar';
 import {
   createExportOptions,
   type ExportOptions,
@@ -18,12 +17,10 @@ import {useQueuedWelds} from '../sync/useQueuedWelds';
 import {CloseButton, Header} from '../ui/Header';
 import {Notice} from '../ui/Notice';
 import {Screen, ScrollContent} from '../ui/Screen';
-import {useCurrentTime} from '../useCurrentTime';
+import {useToday} from '../welds/useToday';
 import {ExportFooter} from './ExportFooter';
 import {ExportForm} from './ExportForm';
 import {useExport} from './useExport';
-
-const TODAY_REFRESH_INTERVAL_MS = 60_000;
 
 export function ExportScreen({route}: RootScreenProps<'Export'>) {
   return (
@@ -36,8 +33,7 @@ export function ExportScreen({route}: RootScreenProps<'Export'>) {
 function ExportContent() {
   const {t} = useTranslation();
   const project = useCurrentProject();
-  const timeMs = useCurrentTime(TODAY_REFRESH_INTERVAL_MS);
-  const today = toCalendarDate(timeMs, project.timeZone);
+  const today = useToday(project.timeZone);
   const [options, setOptions] = useState(() => createExportOptions(today));
   const {state, startExport, resetExport, shareFile} = useExport(project.id);
   const input = toExportInput(options, today);

@@ -8,7 +8,7 @@ import {createStyles, useTheme} from '../../stylesheets/theme';
 import {SOLID_COLORS} from '../../stylesheets/tokens';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
-import {OUTCOME_STYLES} from '../welds/OutcomeBadge';
+import {OUTCOME_STYLES} from '../welds/outcomeStyles';
 
 export const CLUSTER_SIZE = 52;
 const CENTER = CLUSTER_SIZE / 2;

@@ -5,7 +5,7 @@ import {createStyles} from '../../stylesheets/theme';
 import {SOLID_COLORS, TOUCH_TARGET} from '../../stylesheets/tokens';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
-import {OUTCOME_STYLES} from '../welds/OutcomeBadge';
+import {OUTCOME_STYLES} from '../welds/outcomeStyles';
 
 export const PIN_SIZE = TOUCH_TARGET;
 

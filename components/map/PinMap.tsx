@@ -1,11 +1,9 @@
-import {useIsFocused} from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
   useCallback,
-  useEffect,
   useMemo,
   useRef,
   useState,
@@ -23,12 +21,11 @@ import type {
   MapViewProps,
 } from '../../services/device/mapView';
 import {useTheme} from '../../stylesheets/theme';
-import {Chip, ChipRow} from '../ui/Chip';
+import {ChipRow} from '../ui/Chip';
 import {IconButton} from '../ui/IconButton';
 import {Notice} from '../ui/Notice';
-import {showBanner} from '../ui/showBanner';
 import {createOwnPositionMarker} from './markers';
-import {useOwnPosition} from './useOwnPosition';
+import {useLocateAction} from './useLocateAction';
 import {usePinMarkers} from './usePinMarkers';
 
 const FILTERS = ['all', 'ok', 'failed', 'invalid'] as const;
@@ -69,16 +66,14 @@ export function PinMap({MapView, pins, footer}: Props) {
         onRegionChange={setRegion}
       />
       <View style={styles.top}>
-        <ChipRow isScrollable label={t('map.filterLabel')}>
-          {FILTERS.map(option => (
-            <Chip
-              key={option}
-              label={t(`map.filters.${option}`)}
-              isSelected={option === filter}
-              onPress={() => setFilter(option)}
-            />
-          ))}
-        </ChipRow>
+        <ChipRow
+          isScrollable
+          label={t('map.filterLabel')}
+          values={FILTERS}
+          selectedValue={filter}
+          getLabel={value => t(`map.filters.${value}`)}
+          onSelect={setFilter}
+        />
         {filteredPins.length === 0 && (
           <View style={styles.notice}>
             <Notice tone="neutral" icon={SearchX} message={t('map.noMatch')} />
@@ -112,34 +107,6 @@ export function PinMap({MapView, pins, footer}: Props) {
       </View>
     </View>
   );
-}
-
-/** `locatePhone` moves the map to the phone as soon as there is a fix, or says why there is none. */
-function useLocateAction(moveToRegion: (region: MapRegion) => void) {
-  const {t} = useTranslation();
-  const {fix, error, requestPosition} = useOwnPosition(useIsFocused());
-  const [isLocating, setIsLocating] = useState(false);
-
-  useEffect(() => {
-    if (isLocating && error) {
-      showBanner({
-        tone: 'warning',
-        message:
-          error === 'denied'
-            ? t('map.locationDenied')
-            : t('map.locationUnavailable'),
-      });
-      setIsLocating(false);
-    } else if (isLocating && fix) {
-      moveToRegion(fitRegion([fix]));
-      setIsLocating(false);
-    }
-  }, [isLocating, fix, error, moveToRegion, t]);
-
-  return {
-    fix,
-    locatePhone: () => requestPosition().then(() => setIsLocating(true)),
-  };
 }
 
 const styles = StyleSheet.create({

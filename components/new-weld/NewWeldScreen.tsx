@@ -47,7 +47,7 @@ export function NewWeldScreen({route}: RootScreenProps<'NewWeld'>) {
   );
 }
 
-function Frame({children}: {children: ReactNode}) {
+function NewWeldFrame({children}: {children: ReactNode}) {
   const {t} = useTranslation();
   return (
     <Screen
@@ -71,7 +71,7 @@ function DraftCreation() {
   }, [draftService, isAllowed, project]);
 
   return (
-    <Frame>
+    <NewWeldFrame>
       {!isAllowed && (
         <EmptyState
           icon={Lock}
@@ -80,7 +80,7 @@ function DraftCreation() {
           message={t('wizard.notAllowedMessage')}
         />
       )}
-    </Frame>
+    </NewWeldFrame>
   );
 }
 
@@ -89,7 +89,7 @@ function OtherProjectDraft({draft}: {draft: Draft}) {
   const navigation = useNavigation<RootScreenProps<'NewWeld'>['navigation']>();
   const {requestDiscard, dialog} = useDiscardDraft(draft);
   return (
-    <Frame>
+    <NewWeldFrame>
       <EmptyState
         icon={NotebookPen}
         tone="warning"
@@ -109,21 +109,21 @@ function OtherProjectDraft({draft}: {draft: Draft}) {
         />
       </EmptyState>
       {dialog}
-    </Frame>
+    </NewWeldFrame>
   );
 }
 
 function UnreadableDraft() {
   const {t} = useTranslation();
   const draftService = useUserServices().draft;
-  const startOver = () =>
+  const archiveDraft = () =>
     draftService
       .archiveUnreadable()
       .catch(() =>
         showBanner({tone: 'failed', message: t('wizard.storage.failed')}),
       );
   return (
-    <Frame>
+    <NewWeldFrame>
       <EmptyState
         icon={FileQuestionMark}
         tone="failed"
@@ -137,9 +137,9 @@ function UnreadableDraft() {
         <Button
           variant="secondary"
           label={t('wizard.draft.startOver')}
-          onPress={startOver}
+          onPress={archiveDraft}
         />
       </EmptyState>
-    </Frame>
+    </NewWeldFrame>
   );
 }

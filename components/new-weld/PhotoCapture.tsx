@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 
 import type {PhotoCamera} from '../../services/device/cameraViews';
 import {useServices, useUserServices} from '../ServicesContext';
-import {InlineError} from '../ui/FieldFrame';
+import {InlineError} from '../ui/InlineError';
 import {Screen} from '../ui/Screen';
 import {StepFooter} from './StepFooter';
 import {Viewfinder} from './Viewfinder';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {MAX_PHOTO_COUNT} from '../../models/draft';
 import {useServices, useUserServices} from '../ServicesContext';
-import {InlineError} from '../ui/FieldFrame';
+import {InlineError} from '../ui/InlineError';
 import {Screen, ScrollContent} from '../ui/Screen';
 import {usePermission} from '../usePermission';
 import {CameraDeniedNotice} from './CameraDeniedNotice';

@@ -10,12 +10,12 @@ import {
   type PositionSearch,
 } from '../../models/draftPosition';
 import {formatCoordinate} from '../../models/geo';
-import {useServices, useUserServices} from '../ServicesContext';
+import {useUserServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
 import {Icon} from '../ui/Icon';
 import {Screen, ScrollContent} from '../ui/Screen';
 import {Text} from '../ui/Text';
-import {useCurrentTime} from '../useCurrentTime';
+import {useDeviceTime} from '../useDeviceTime';
 import {LocationNotice} from './LocationNotice';
 import {ResultNotice} from './ResultNotice';
 import {StatusRing} from './StatusRing';
@@ -82,10 +82,7 @@ function formatAccuracy({position}: Draft): string | undefined {
 
 function SearchRing({draft, search}: {draft: Draft; search: PositionSearch}) {
   const {t} = useTranslation();
-  const {clock} = useServices().device;
-  // The search is timed by the phone's clock, so only the re-render is needed.
-  useCurrentTime(1000);
-  const elapsedMs = clock.getTimeMs() - search.startedAtMs;
+  const elapsedMs = useDeviceTime(1000) - search.startedAtMs;
   const isFixCurrent =
     draft.position !== null &&
     (!search.isRetry || draft.position.measuredAtMs >= search.startedAtMs);

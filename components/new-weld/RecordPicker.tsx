@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import {useState} from 'react';
@@ -19,8 +20,6 @@ import {useCurrentTime} from '../useCurrentTime';
 import {OutcomeBadge} from '../welds/OutcomeBadge';
 import {StepTitle} from './StepTitle';
 import {useUncapturedRecords} from './useUncapturedRecords';
-
-const MINUTE_MS = 60_000;
 
 export function RecordPicker({onBack}: {onBack: () => void}) {
   const {t} = useTranslation();
@@ -105,7 +104,7 @@ function RecordList() {
 
 function useRecordSummaryText() {
   const {t} = useTranslation();
-  const timeMs = useCurrentTime(MINUTE_MS);
+  const timeMs = useCurrentTime(millisecondsInMinute);
 
   function formatAge(minutes: number): string {
     const hours = Math.floor(minutes / 60);
@@ -119,7 +118,7 @@ function useRecordSummaryText() {
 
   return ({startedAt, durationS}: CapturedRecord) => {
     const age = formatAge(
-      Math.round((timeMs - Date.parse(startedAt)) / MINUTE_MS),
+      Math.round((timeMs - Date.parse(startedAt)) / millisecondsInMinute),
     );
     return t('wizard.records.summary', {age, durationS});
   };

@@ -10,7 +10,7 @@ import {
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
 import {useAnnouncement} from '../ui/useAnnouncement';
-import {OUTCOME_STYLES} from '../welds/OutcomeBadge';
+import {OUTCOME_STYLES} from '../welds/outcomeStyles';
 
 /** The wizard advances by itself after the record, so the following steps show its result. */
 export function ResultNotice({draft: {record}}: {draft: Draft}) {

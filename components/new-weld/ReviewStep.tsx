@@ -9,7 +9,7 @@ import {formatCoordinate} from '../../models/geo';
 import {useFormat} from '../../translation/useFormat';
 import {useUserServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
-import {InlineError} from '../ui/FieldFrame';
+import {InlineError} from '../ui/InlineError';
 import {LabeledValue, ValueGrid} from '../ui/LabeledValue';
 import {Notice} from '../ui/Notice';
 import {Screen, ScrollContent} from '../ui/Screen';

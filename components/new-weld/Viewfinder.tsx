@@ -27,7 +27,7 @@ export function Viewfinder({renderCamera, style}: Props) {
   const [isForeground, setIsForeground] = useState(true);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isAvailable, setIsAvailable] = useState(true);
-  const onUnavailable = useCallback(() => setIsAvailable(false), []);
+  const markUnavailable = useCallback(() => setIsAvailable(false), []);
   useEffect(
     () => appLifecycle.watchForeground(setIsForeground),
     [appLifecycle],
@@ -53,7 +53,7 @@ export function Viewfinder({renderCamera, style}: Props) {
       {renderCamera({
         isActive: isFocused && isForeground,
         isTorchOn,
-        onUnavailable,
+        onUnavailable: markUnavailable,
       })}
       <IconButton
         variant="overlay"

@@ -31,7 +31,7 @@ function UnitLine() {
   const {bluetooth, connection} = useStore(useServices().unit.store);
   if (connection.phase === 'connected') {
     return (
-      <Line
+      <StatusLine
         icon={BluetoothConnected}
         color="ok"
         text={t('wizard.weld.unitConnected', {serial: connection.serial})}
@@ -42,7 +42,7 @@ function UnitLine() {
     bluetooth === 'off'
       ? t('wizard.weld.bluetoothOff')
       : t('wizard.weld.unitDisconnected');
-  return <Line icon={BluetoothOff} color="warning" text={text} />;
+  return <StatusLine icon={BluetoothOff} color="warning" text={text} />;
 }
 
 function PositionLine({draft}: {draft: Draft}) {
@@ -54,13 +54,13 @@ function PositionLine({draft}: {draft: Draft}) {
   if (draft.position) {
     const accuracy = Math.ceil(draft.position.accuracyM);
     return hasGoodPosition(draft) ? (
-      <Line
+      <StatusLine
         icon={LocateFixed}
         color="ok"
         text={t('wizard.position.found', {accuracy})}
       />
     ) : (
-      <Line
+      <StatusLine
         icon={Locate}
         color="warning"
         text={t('wizard.position.inaccurate', {accuracy})}
@@ -68,13 +68,13 @@ function PositionLine({draft}: {draft: Draft}) {
     );
   }
   return problem ? (
-    <Line
+    <StatusLine
       icon={LocateOff}
       color="warning"
       text={t(`wizard.position.${problem}Title`)}
     />
   ) : (
-    <Line
+    <StatusLine
       icon={Locate}
       color="secondary"
       text={t('wizard.position.searchingLine')}
@@ -82,7 +82,7 @@ function PositionLine({draft}: {draft: Draft}) {
   );
 }
 
-function Line({
+function StatusLine({
   icon,
   color,
   text,

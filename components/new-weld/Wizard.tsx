@@ -36,8 +36,8 @@ export const Wizard = memo(function Steps({draft}: {draft: Draft}) {
   );
   const [subviewStep, setSubviewStep] = useState<DraftStep | null>(null);
   const [isLeaveMenuOpen, setIsLeaveMenuOpen] = useState(false);
-  const exitTo = useWizardExit(draft.project.id, goBack);
-  const discard = useDiscardDraft(draft, () => exitTo('previous'));
+  const exitWizard = useWizardExit(draft.project.id, goBack);
+  const discard = useDiscardDraft(draft, () => exitWizard('previous'));
   const isAwaitingRecord = draft.record === null;
 
   useEffect(() => draftService.openWizard(), [draftService]);
@@ -96,7 +96,7 @@ export const Wizard = memo(function Steps({draft}: {draft: Draft}) {
       {draft.step === 'position' && <PositionStep {...stepProps} />}
       {draft.step === 'photos' && <PhotosStep {...stepProps} />}
       {draft.step === 'review' && (
-        <ReviewStep {...stepProps} onSaved={() => exitTo('live')} />
+        <ReviewStep {...stepProps} onSaved={() => exitWizard('live')} />
       )}
       {isLeaveMenuOpen && (
         <Menu
@@ -105,7 +105,7 @@ export const Wizard = memo(function Steps({draft}: {draft: Draft}) {
             {
               icon: Clock,
               label: t('wizard.leave.keep'),
-              onPress: () => exitTo('previous'),
+              onPress: () => exitWizard('previous'),
             },
             {
               icon: Trash,

@@ -2,8 +2,8 @@ import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useErrorText} from '../../translation/useErrorText';
-import {InlineError} from '../ui/FieldFrame';
 import {FormTextField} from '../ui/FormTextField';
+import {InlineError} from '../ui/InlineError';
 import {SwitchRow} from '../ui/SwitchRow';
 import type {ProfileForm} from './useProfileForm';
 

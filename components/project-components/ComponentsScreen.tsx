@@ -7,7 +7,7 @@ import {hasOutcome} from '../../models/componentSearch';
 import {COUNTED_OUTCOMES, type CountedOutcome} from '../../models/weld';
 import {useFormat} from '../../translation/useFormat';
 import {Button} from '../ui/Button';
-import {Chip, ChipRow} from '../ui/Chip';
+import {ChipRow} from '../ui/Chip';
 import {EmptyState} from '../ui/EmptyState';
 import {FittingDrawing} from '../ui/FittingDrawing';
 import {Notice} from '../ui/Notice';
@@ -57,6 +57,11 @@ function ComponentsContent() {
 
   const selectComponents = (option: typeof status) =>
     components.filter(component => hasOutcome(component, option));
+  const getStatusLabel = (option: typeof status) =>
+    [
+      option === 'all' ? t('components.all') : t(`welds.outcomes.${option}`),
+      formatNumber(selectComponents(option).length),
+    ].join(' ');
   const visibleComponents = selectComponents(status);
   const noMatches = isSearching ? (
     <SkeletonRows rowCount={2} />
@@ -79,21 +84,14 @@ function ComponentsContent() {
   return (
     <>
       <SearchField text={text} onChangeText={setText} />
-      <ChipRow isScrollable label={t('components.status')}>
-        {STATUS_OPTIONS.map(option => (
-          <Chip
-            key={option}
-            label={[
-              option === 'all'
-                ? t('components.all')
-                : t(`welds.outcomes.${option}`),
-              formatNumber(selectComponents(option).length),
-            ].join(' ')}
-            isSelected={option === status}
-            onPress={() => setStatus(option)}
-          />
-        ))}
-      </ChipRow>
+      <ChipRow
+        isScrollable
+        label={t('components.status')}
+        values={STATUS_OPTIONS}
+        selectedValue={status}
+        getLabel={getStatusLabel}
+        onSelect={setStatus}
+      />
       {isPartial && (
         <Notice
           isStrip

@@ -32,7 +32,7 @@ function ProjectList({status, order}: Props) {
   const {t, i18n} = useTranslation();
   const navigation = useNavigation();
   const {canCreateProjects} = useCurrentUser();
-  const {query, receivedInvites, refetch} = useProjectList();
+  const {query, receivedInvites, refetchLists} = useProjectList();
   const invites = status === 'active' ? receivedInvites : [];
   const draftRow = status === 'active' && <DraftRow />;
 
@@ -57,7 +57,7 @@ function ProjectList({status, order}: Props) {
           status={status}
           hasOtherProjects={query.data.length > 0}
           isRefreshing={query.isFetching}
-          onRefresh={refetch}
+          onRefresh={refetchLists}
         />
       </>
     );
@@ -72,7 +72,7 @@ function ProjectList({status, order}: Props) {
       <FlatList
         data={projects}
         renderItem={({item}) => <ProjectRow project={item} />}
-        refreshControl={<PullToRefresh onRefresh={refetch} />}
+        refreshControl={<PullToRefresh onRefresh={refetchLists} />}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>

@@ -13,7 +13,7 @@ export function useProjectList() {
   const invitesQuery = useQuery(getReceivedInvitesQuery(api));
   const refetchProjects = query.refetch;
   const refetchInvites = invitesQuery.refetch;
-  const refetch = useCallback(
+  const refetchLists = useCallback(
     () =>
       Promise.all([
         refetchProjects({cancelRefetch: false}),
@@ -23,8 +23,8 @@ export function useProjectList() {
   );
   useFocusEffect(
     useCallback(() => {
-      void refetch();
-    }, [refetch]),
+      void refetchLists();
+    }, [refetchLists]),
   );
-  return {query, receivedInvites: invitesQuery.data ?? [], refetch};
+  return {query, receivedInvites: invitesQuery.data ?? [], refetchLists};
 }

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 
 import type {Statistics} from '../../models/api';
 import {useCurrentProject} from '../projects/ProjectProvider';
-import {Chip, ChipRow} from '../ui/Chip';
+import {ChipRow} from '../ui/Chip';
 import {CountPill} from '../ui/CountPill';
 import {ListRow} from '../ui/ListRow';
 import {type Group, type Grouping, GROUPINGS, useGroups} from './useGroups';
@@ -16,16 +16,14 @@ export function Groupings({statistics}: {statistics: Statistics}) {
   const groups = useGroups(statistics, grouping);
   return (
     <View>
-      <ChipRow isScrollable label={t('statistics.groupBy')}>
-        {GROUPINGS.map(option => (
-          <Chip
-            key={option}
-            label={t(`statistics.groupings.${option}`)}
-            isSelected={option === grouping}
-            onPress={() => setGrouping(option)}
-          />
-        ))}
-      </ChipRow>
+      <ChipRow
+        isScrollable
+        label={t('statistics.groupBy')}
+        values={GROUPINGS}
+        selectedValue={grouping}
+        getLabel={value => t(`statistics.groupings.${value}`)}
+        onSelect={setGrouping}
+      />
       {groups.map(group => (
         <GroupRow key={group.key ?? ''} group={group} />
       ))}

@@ -10,7 +10,7 @@ import {useIsOnline, useUserServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
 import {ListRow} from '../ui/ListRow';
 import {useComponentName} from '../welds/useComponentName';
-import {WeldTile} from '../welds/WeldRow';
+import {WeldTile} from '../welds/WeldTile';
 import {getRejectionKind} from './failureKinds';
 import {QueuedPhotoTile} from './QueuedPhotoTile';
 import {QueueItemStatus} from './QueueItemStatus';

@@ -4,10 +4,10 @@ import {useStore} from 'zustand';
 
 import type {QueueItem} from '../../models/syncQueue';
 import {useFormat} from '../../translation/useFormat';
-import {useIsOnline, useServices, useUserServices} from '../ServicesContext';
+import {useIsOnline, useUserServices} from '../ServicesContext';
 import {IconLine} from '../ui/ListRow';
 import {Text} from '../ui/Text';
-import {useCurrentTime} from '../useCurrentTime';
+import {useDeviceTime} from '../useDeviceTime';
 import {getFailureKind, getRejectionKind} from './failureKinds';
 
 function StatusLine({text, isFailure}: {text: string; isFailure?: boolean}) {
@@ -22,13 +22,8 @@ function StatusLine({text, isFailure}: {text: string; isFailure?: boolean}) {
 
 function RetryCountdown({nextAttemptMs}: {nextAttemptMs: number}) {
   const {t} = useTranslation();
-  const {clock} = useServices().device;
-  // Only its renders are needed: `nextAttemptMs` is in the phone's own time.
-  useCurrentTime(1000);
-  const seconds = Math.max(
-    1,
-    Math.ceil((nextAttemptMs - clock.getTimeMs()) / 1000),
-  );
+  const timeMs = useDeviceTime(1000);
+  const seconds = Math.max(1, Math.ceil((nextAttemptMs - timeMs) / 1000));
   return (
     <StatusLine
       text={

@@ -10,7 +10,7 @@ import {useUserServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Dialog} from '../ui/Dialog';
-import {InlineError} from '../ui/FieldFrame';
+import {InlineError} from '../ui/InlineError';
 import {Text} from '../ui/Text';
 
 type Props = {
@@ -31,7 +31,7 @@ export function RecoveryActions({
 }: Props) {
   const {t} = useTranslation();
   const {sync} = useUserServices();
-  const [isConfirming, setConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const share = useMutation({mutationFn: () => sync.shareWeld(weldId)});
   const discard = useMutation({mutationFn: () => sync.discardWeld(weldId)});
 
@@ -55,7 +55,7 @@ export function RecoveryActions({
           variant="onCard"
           icon={Trash2}
           label={t('sync.delete')}
-          onPress={() => setConfirming(true)}
+          onPress={() => setIsConfirming(true)}
           style={styles.action}
         />
       </View>
@@ -69,7 +69,7 @@ export function RecoveryActions({
           cancelLabel={t('sync.keep')}
           isBusy={discard.isPending}
           onConfirm={() => discard.mutate()}
-          onCancel={() => setConfirming(false)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </Card>

@@ -10,7 +10,7 @@ import {
 } from '../../models/syncQueue';
 import {useCurrentUser, useUserServices} from '../ServicesContext';
 
-export type QueuedWeld = QueueEntry & {weld: Weld; syncState: SyncState};
+type QueuedWeld = QueueEntry & {weld: Weld; syncState: SyncState};
 
 // An unchanged entry keeps its view, so that memoised rows do not re-render.
 const views = new WeakMap<QueueEntry, QueuedWeld>();

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {createStyles} from '../../stylesheets/theme';
@@ -8,7 +7,7 @@ import {Touchable} from './Touchable';
 
 type ChipProps = {label: string; isSelected: boolean; onPress: () => void};
 
-export function Chip({label, isSelected, onPress}: ChipProps) {
+function Chip({label, isSelected, onPress}: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -26,15 +25,26 @@ export function Chip({label, isSelected, onPress}: ChipProps) {
   );
 }
 
-type ChipRowProps = {
+export type ChipRowProps<Value> = {
   /** Names the choice for screen readers. */
   label: string;
   /** Keeps the chips on one line that scrolls and brings its own page margin. */
   isScrollable?: boolean;
-  children: ReactNode;
+  values: readonly Value[];
+  selectedValue: Value;
+  getLabel: (value: Value) => string;
+  onSelect: (value: Value) => void;
 };
 
-export function ChipRow({label, isScrollable = false, children}: ChipRowProps) {
+/** A single choice among short labels. */
+export function ChipRow<Value extends string>({
+  label,
+  isScrollable = false,
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+}: ChipRowProps<Value>) {
   const styles = useStyles();
   const chips = (
     <View
@@ -42,7 +52,14 @@ export function ChipRow({label, isScrollable = false, children}: ChipRowProps) {
       aria-label={label}
       style={[styles.row, isScrollable ? styles.inset : styles.wrapping]}
     >
-      {children}
+      {values.map(value => (
+        <Chip
+          key={value}
+          label={getLabel(value)}
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+        />
+      ))}
     </View>
   );
   if (!isScrollable) {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from './Button';
-import {InlineError} from './FieldFrame';
+import {InlineError} from './InlineError';
 import {Overlay} from './Overlay';
 import {Text} from './Text';
 

@@ -1,12 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {createStyles} from '../../stylesheets/theme';
 import {RADIUS} from '../../stylesheets/tokens';
-import {Icon} from './Icon';
+import {InlineError} from './InlineError';
 import {Text} from './Text';
-import {useAnnouncement} from './useAnnouncement';
 
 type Props = {
   label?: string;
@@ -51,19 +49,6 @@ export function FieldFrame({
   );
 }
 
-export function InlineError({message}: {message: string}) {
-  const styles = useStyles();
-  useAnnouncement(message);
-  return (
-    <View accessible role="alert" style={styles.error}>
-      <Icon icon={CircleAlert} color="failed" size={18} />
-      <Text variant="label" color="failed" style={styles.errorText}>
-        {message}
-      </Text>
-    </View>
-  );
-}
-
 const useStyles = createStyles(({colors}) => ({
   field: {gap: 6},
   frame: {
@@ -83,6 +68,4 @@ const useStyles = createStyles(({colors}) => ({
     borderColor: colors.failed,
     boxShadow: `0 0 0 1px ${colors.failed}`,
   },
-  error: {flexDirection: 'row', gap: 6},
-  errorText: {flex: 1},
 }));

@@ -4,13 +4,11 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {Dialog} from './Dialog';
+import {DiscardDialog} from './DiscardDialog';
 
 /** Asks before a screen with unsaved input is left. Render the returned dialog. */
 export function useDiscardGuard(hasUnsavedInput: boolean): ReactNode {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -19,17 +17,12 @@ export function useDiscardGuard(hasUnsavedInput: boolean): ReactNode {
 
   return (
     blockedAction && (
-      <Dialog
-        isDestructive
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={() => {
+      <DiscardDialog
+        onDiscard={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);
         }}
-        onCancel={() => setBlockedAction(null)}
+        onKeepEditing={() => setBlockedAction(null)}
       />
     )
   );

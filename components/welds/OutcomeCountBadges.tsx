@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {COUNTED_OUTCOMES, type OutcomeCounts} from '../../models/weld';
 import {Badge} from '../ui/Badge';
-import {OUTCOME_STYLES} from './OutcomeBadge';
+import {OUTCOME_STYLES} from './outcomeStyles';
 
 /** One badge for each count above zero: "110 OK", "2 failed". */
 export function OutcomeCountBadges({counts}: {counts: OutcomeCounts}) {

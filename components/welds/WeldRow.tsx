@@ -9,15 +9,13 @@ import type {Weld} from '../../models/api';
 import type {SyncState} from '../../models/syncQueue';
 import {getOutcome, isPositionInaccurate} from '../../models/weld';
 import {useFormat} from '../../translation/useFormat';
-import {FittingDrawing} from '../ui/FittingDrawing';
 import {IconLine} from '../ui/ListRow';
-import {Text} from '../ui/Text';
-import {Tile} from '../ui/Tile';
 import {OutcomeBadge} from './OutcomeBadge';
 import {ResultRow} from './ResultRow';
 import {SYNC_STATE_STYLES} from './syncStateStyles';
 import {useComponentName} from './useComponentName';
 import {useCoolingEnd} from './useCoolingEnd';
+import {WeldTile} from './WeldTile';
 
 type Props = {
   weld: Weld;
@@ -52,27 +50,6 @@ export const WeldRow = memo(function Row({
     </ResultRow>
   );
 });
-
-export function WeldTile({
-  weld,
-}: {
-  weld: Pick<Weld, 'componentType' | 'unitWeldNo'>;
-}) {
-  return (
-    <Tile>
-      <FittingDrawing componentType={weld.componentType} width={48} />
-      <Text
-        variant={weld.unitWeldNo < 100_000 ? 'heading' : 'captionStrong'}
-        color="accent"
-        allowFontScaling={false}
-        adjustsFontSizeToFit
-        numberOfLines={1}
-      >
-        {weld.unitWeldNo}
-      </Text>
-    </Tile>
-  );
-}
 
 function StatusLines({weld, timeZone, syncState}: Omit<Props, 'onPress'>) {
   const {t} = useTranslation();

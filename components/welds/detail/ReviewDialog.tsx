@@ -11,6 +11,7 @@ import {applyWeldUpdate} from '../../../services/queries/weldUpdates';
 import {useErrorText} from '../../../translation/useErrorText';
 import {useServices} from '../../ServicesContext';
 import {Dialog} from '../../ui/Dialog';
+import {DiscardDialog} from '../../ui/DiscardDialog';
 import {FormTextField} from '../../ui/FormTextField';
 import {createRequiredTextSchema} from '../../ui/textSchemas';
 
@@ -49,14 +50,9 @@ export function ReviewDialog({kind, weld, onClose}: Props) {
 
   if (isConfirmingDiscard) {
     return (
-      <Dialog
-        isDestructive
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
+      <DiscardDialog
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirmingDiscard(false)}
       />
     );
   }

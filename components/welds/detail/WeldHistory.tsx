@@ -27,9 +27,13 @@ export function WeldHistory({weld, history}: Props) {
   const {t} = useTranslation();
   return (
     <Section title={t('weldDetail.history.title')}>
-      <Entry kind="weld" actorName={weld.welderName} time={weld.startedAt} />
+      <HistoryEntry
+        kind="weld"
+        actorName={weld.welderName}
+        time={weld.startedAt}
+      />
       {history.map(({id, kind, text, actorName, createdAt}) => (
-        <Entry
+        <HistoryEntry
           key={id}
           kind={kind}
           text={text}
@@ -41,14 +45,14 @@ export function WeldHistory({weld, history}: Props) {
   );
 }
 
-type EntryProps = {
+type HistoryEntryProps = {
   kind: EntryKind;
   text?: string;
   actorName: string | null;
   time: string;
 };
 
-function Entry({kind, text, actorName, time}: EntryProps) {
+function HistoryEntry({kind, text, actorName, time}: HistoryEntryProps) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormat(useCurrentProject().timeZone);
   return (
