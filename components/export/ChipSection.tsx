@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 
-import {ChipRow, type ChipRowProps} from '../ui/Chip';
+import {ChipRow, type ChipRowProps} from '../ui/ChipRow';
 import {Section} from '../ui/SectionLabel';
 
 type Props<Value> = Omit<ChipRowProps<Value>, 'label'> & {

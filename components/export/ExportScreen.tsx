@@ -12,12 +12,12 @@ import {
   toExportInput,
 } from '../../models/exportOptions';
 import type {RootScreenProps} from '../../navigation/routes';
+import {useToday} from '../hooks/useToday';
 import {ProjectProvider, useCurrentProject} from '../projects/ProjectProvider';
 import {useQueuedWelds} from '../sync/useQueuedWelds';
 import {CloseButton, Header} from '../ui/Header';
 import {Notice} from '../ui/Notice';
 import {Screen, ScrollContent} from '../ui/Screen';
-import {useToday} from '../welds/useToday';
 import {ExportFooter} from './ExportFooter';
 import {ExportForm} from './ExportForm';
 import {useExport} from './useExport';

@@ -21,7 +21,7 @@ import type {
   MapViewProps,
 } from '../../services/device/mapView';
 import {useTheme} from '../../stylesheets/theme';
-import {ChipRow} from '../ui/Chip';
+import {ChipRow} from '../ui/ChipRow';
 import {IconButton} from '../ui/IconButton';
 import {Notice} from '../ui/Notice';
 import {createOwnPositionMarker} from './markers';

@@ -3,9 +3,9 @@ import {useMemo} from 'react';
 
 import {listPins} from '../../models/mapPins';
 import {getPinsQuery} from '../../services/queries/welds';
+import {useFocusedValue} from '../hooks/useFocusedValue';
 import {useServices} from '../ServicesContext';
 import {useQueuedWelds} from '../sync/useQueuedWelds';
-import {useFocusedValue} from '../useFocusedValue';
 
 /** The project's pins, with those of this phone's unsent welds. */
 export function useProjectPins(projectId: string) {

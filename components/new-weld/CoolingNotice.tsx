@@ -5,10 +5,10 @@ import {StyleSheet, View} from 'react-native';
 import type {Draft} from '../../models/draft';
 import {getCoolingEndMs} from '../../models/weld';
 import {useFormat} from '../../translation/useFormat';
+import {useCurrentTime} from '../hooks/useCurrentTime';
 import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
-import {useCurrentTime} from '../useCurrentTime';
 import {formatCountdown} from './formatCountdown';
 
 /** Not a `Notice`, whose live region would read out every second. */

@@ -15,15 +15,15 @@ import {
 import {useServices, useUserServices} from '../ServicesContext';
 import {Menu} from '../ui/Menu';
 import {Notice} from '../ui/Notice';
-import {BarcodeStep} from './BarcodeStep';
-import {PhotosStep} from './PhotosStep';
-import {PositionStep} from './PositionStep';
-import {PrepareStep} from './PrepareStep';
-import {ReviewStep} from './ReviewStep';
+import {BarcodeStep} from './barcode/BarcodeStep';
+import {PhotosStep} from './photos/PhotosStep';
+import {PositionStep} from './position/PositionStep';
+import {PrepareStep} from './prepare/PrepareStep';
+import {ReviewStep} from './review/ReviewStep';
 import type {StepProps} from './stepProps';
 import {useDiscardDraft} from './useDiscardDraft';
 import {useWizardExit} from './useWizardExit';
-import {WeldStep} from './WeldStep';
+import {WeldStep} from './weld/WeldStep';
 import {WizardHeader} from './WizardHeader';
 
 export const Wizard = memo(function Steps({draft}: {draft: Draft}) {

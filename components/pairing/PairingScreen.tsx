@@ -5,14 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useStore} from 'zustand';
 
+import {usePermission} from '../hooks/usePermission';
+import {useSettingsAction} from '../hooks/useSettingsAction';
 import {useServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
 import {EmptyState} from '../ui/EmptyState';
 import {Header} from '../ui/Header';
 import {Screen} from '../ui/Screen';
 import {SkeletonRows} from '../ui/SkeletonRows';
-import {usePermission} from '../usePermission';
-import {useSettingsAction} from '../useSettingsAction';
 import {ConnectionCard} from './ConnectionCard';
 import {NearbyUnits} from './NearbyUnits';
 import {useIsUnitConnected} from './useIsUnitConnected';

@@ -7,7 +7,7 @@ import {hasOutcome} from '../../models/componentSearch';
 import {COUNTED_OUTCOMES, type CountedOutcome} from '../../models/weld';
 import {useFormat} from '../../translation/useFormat';
 import {Button} from '../ui/Button';
-import {ChipRow} from '../ui/Chip';
+import {ChipRow} from '../ui/ChipRow';
 import {EmptyState} from '../ui/EmptyState';
 import {FittingDrawing} from '../ui/FittingDrawing';
 import {Notice} from '../ui/Notice';

@@ -8,7 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import {MAX_TRACEABILITY_CODE_LENGTH} from '../../models/barcode';
 import type {ScannedLabels} from '../../models/barcodeScan';
 import {PAGE_MARGIN} from '../../stylesheets/tokens';
-import {BarcodeScanner} from '../new-weld/BarcodeScanner';
+import {BarcodeScanner} from '../camera/BarcodeScanner';
 import {useServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
 import {IconButton} from '../ui/IconButton';

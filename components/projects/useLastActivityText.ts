@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Project} from '../../models/api';
 import {addCalendarDays, toCalendarDate} from '../../models/calendar';
 import {useFormat} from '../../translation/useFormat';
-import {useCurrentTime} from '../useCurrentTime';
+import {useCurrentTime} from '../hooks/useCurrentTime';
 
 export function useLastActivityText({lastWeldAt, timeZone}: Project): string {
   const {t} = useTranslation();

@@ -10,12 +10,12 @@ import {addCalendarDays} from '../../models/calendar';
 import {fillDays} from '../../models/dayCounts';
 import {TOUCH_TARGET} from '../../stylesheets/tokens';
 import {useFormat} from '../../translation/useFormat';
+import {useToday} from '../hooks/useToday';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
 import {SectionLabel} from '../ui/SectionLabel';
 import {Text} from '../ui/Text';
-import {useToday} from '../welds/useToday';
 import {DayBars} from './DayBars';
 
 const DAY_COUNT = 14;

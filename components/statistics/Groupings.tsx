@@ -5,7 +5,7 @@ import {View} from 'react-native';
 
 import type {Statistics} from '../../models/api';
 import {useCurrentProject} from '../projects/ProjectProvider';
-import {ChipRow} from '../ui/Chip';
+import {ChipRow} from '../ui/ChipRow';
 import {CountPill} from '../ui/CountPill';
 import {ListRow} from '../ui/ListRow';
 import {type Group, type Grouping, GROUPINGS, useGroups} from './useGroups';

@@ -4,10 +4,10 @@ import {useStore} from 'zustand';
 
 import type {QueueItem} from '../../models/syncQueue';
 import {useFormat} from '../../translation/useFormat';
+import {useDeviceTime} from '../hooks/useDeviceTime';
 import {useIsOnline, useUserServices} from '../ServicesContext';
 import {IconLine} from '../ui/ListRow';
 import {Text} from '../ui/Text';
-import {useDeviceTime} from '../useDeviceTime';
 import {getFailureKind, getRejectionKind} from './failureKinds';
 
 function StatusLine({text, isFailure}: {text: string; isFailure?: boolean}) {

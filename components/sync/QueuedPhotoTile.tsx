@@ -3,9 +3,9 @@ import {Image, StyleSheet} from 'react-native';
 
 import type {CapturedPhoto} from '../../models/syncQueue';
 import {getQueuedPhotoFile} from '../../services/sync/photoFiles';
+import {useFileUri} from '../hooks/useFileUri';
 import {Icon} from '../ui/Icon';
 import {Tile} from '../ui/Tile';
-import {useFileUri} from '../useFileUri';
 
 export function QueuedPhotoTile({photo}: {photo: CapturedPhoto}) {
   const uri = useFileUri(getQueuedPhotoFile(photo));

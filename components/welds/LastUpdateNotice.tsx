@@ -8,11 +8,11 @@ import {getSummaryQuery} from '../../services/queries/welds';
 import {createStyles} from '../../stylesheets/theme';
 import {MAX_BAR_FONT_SCALE, PAGE_MARGIN} from '../../stylesheets/tokens';
 import {useFormat} from '../../translation/useFormat';
+import {useToday} from '../hooks/useToday';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {useIsOnline, useServices} from '../ServicesContext';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
-import {useToday} from './useToday';
 
 type Props = {
   /** For data that live events do not keep current in the background. */

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 
 import {addWeldsToDays, fillDays} from '../../models/dayCounts';
 import {getSummaryQuery} from '../../services/queries/welds';
+import {useToday} from '../hooks/useToday';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {useServices} from '../ServicesContext';
 import {useQueuedWelds} from '../sync/useQueuedWelds';
 import {SummaryCard} from './SummaryCard';
-import {useToday} from './useToday';
 
 const DAY_COUNT = 7;
 

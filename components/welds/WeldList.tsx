@@ -11,6 +11,7 @@ import {
 } from '../../models/weldList';
 import {queryKeys} from '../../services/queries/queryKeys';
 import {useFormat} from '../../translation/useFormat';
+import {useToday} from '../hooks/useToday';
 import {useCurrentProject} from '../projects/ProjectProvider';
 import {useServices} from '../ServicesContext';
 import {LIST_RENDERING} from '../ui/listRendering';
@@ -18,7 +19,6 @@ import {PullToRefresh} from '../ui/PullToRefresh';
 import {QueryState} from '../ui/QueryState';
 import {SectionLabel} from '../ui/SectionLabel';
 import {SkeletonRows} from '../ui/SkeletonRows';
-import {useToday} from './useToday';
 import {useWeldList} from './useWeldList';
 import {WeldListFooter} from './WeldListFooter';
 import {WeldRow} from './WeldRow';

@@ -13,13 +13,13 @@ import {
 } from '../../../models/geo';
 import {getPosition, isPositionInaccurate} from '../../../models/weld';
 import {useFormat} from '../../../translation/useFormat';
+import {useSettingsAction} from '../../hooks/useSettingsAction';
 import {MiniMap} from '../../map/MiniMap';
 import {useOwnPosition} from '../../map/useOwnPosition';
 import {Button} from '../../ui/Button';
 import {Notice} from '../../ui/Notice';
 import {Section} from '../../ui/SectionLabel';
 import {Text} from '../../ui/Text';
-import {useSettingsAction} from '../../useSettingsAction';
 
 const METERS_IN_KILOMETER = 1000;
 
