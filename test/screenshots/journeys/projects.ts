@@ -8,7 +8,7 @@ export const projectJourneys: Record<string, Journey> = {
     scenes: {
       projects: phone => phone.waitForText(BUSY_PROJECT.name),
       'projects-by-name': phone => phone.pressKeys('projects.sortByName'),
-'project-form-error': phone =>
+      'project-form-error': phone =>
         phone.pressKeys('projects.create', 'projects.save'),
       'project-form-discard-dialog': async phone => {
         await phone.fillField('projects.name', 'Harbour pumping station');
