@@ -1,3 +1,4 @@
+import {timeoutManager} from '@tanstack/react-query';
 import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 
 // The library measures native views, and ships this mock for Jest.
@@ -12,3 +13,17 @@ configure({asyncUtilTimeout: 10_000});
 // The automatic cleanup yields to the event loop before it unmounts, and a
 // timer of the tab bar or of react-query would then render outside `act`.
 afterEach(cleanupAsync);
+
+function unrefTimer(timer: unknown): number {
+  // React Native's types declare timers as numbers, but Jest runs Node's.
+  return Number((timer as NodeJS.Timeout).unref());
+}
+
+// A query's garbage collection timer outlives its test, and must not keep Jest running.
+timeoutManager.setTimeoutProvider<number>({
+  setTimeout: (callback, delayMs) => unrefTimer(setTimeout(callback, delayMs)),
+  clearTimeout,
+  setInterval: (callback, delayMs) =>
+    unrefTimer(setInterval(callback, delayMs)),
+  clearInterval,
+});
