@@ -11,6 +11,24 @@ const nativeAdapters = restrictDirectories(
   ['native'],
   'Only entry points import services/native.',
 );
+const deviceLibraries = {
+  group: [
+    '@react-native-async-storage/*',
+    '@react-native-community/*',
+    '@react-native-firebase/*',
+    '@sayem314/react-native-keep-awake',
+    'react-native-ble-plx',
+    'react-native-blob-util',
+    'react-native-haptic-feedback',
+    'react-native-keychain',
+    'react-native-localize',
+    'react-native-maps',
+    'react-native-permissions',
+    'react-native-share',
+    'react-native-vision-camera*',
+  ],
+  message: 'Only services/native imports device libraries.',
+};
 const screens = {
   group: ['**/App', '**/components/**', '**/navigation/**'],
   message: 'Imports point one way: components -> services -> models.',
@@ -62,12 +80,16 @@ module.exports = {
     restrictImports(['index.js'], []),
     restrictImports(
       ['App.tsx', '{components,navigation}/**'],
-      [nativeAdapters],
+      [nativeAdapters, deviceLibraries],
     ),
     restrictImports(
       ['{services,stylesheets,translation}/**'],
-      [nativeAdapters, screens],
+      [nativeAdapters, deviceLibraries, screens],
     ),
-    restrictImports(['models/**'], [screens, services, userInterface]),
+    restrictImports(['services/native/**'], [screens]),
+    restrictImports(
+      ['models/**'],
+      [deviceLibraries, screens, services, userInterface],
+    ),
   ],
 };

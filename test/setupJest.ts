@@ -7,6 +7,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// react-native-notifier mounts its default banner, which uses this component, until the first of ours.
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!String(values[0]).startsWith('SafeAreaView has been deprecated')) {
+    printWarning(...values);
+  }
+};
+
 // A render of the whole app can exceed the default of 1 s on a slow machine.
 configure({asyncUtilTimeout: 10_000});
 

@@ -18,6 +18,7 @@ import {useCurrentProject} from '../projects/ProjectProvider';
 import {useIsOnline, useServices} from '../ServicesContext';
 import {Button} from '../ui/Button';
 import {Notice} from '../ui/Notice';
+import {useAnnouncement} from '../ui/useAnnouncement';
 import {ExportProgressFooter} from './ExportProgressFooter';
 import type {ExportState} from './useExport';
 
@@ -44,6 +45,7 @@ export function ExportFooter({
   const {t} = useTranslation();
   const {weldCount, blockingNotice} = useAvailability(input, isInputValid);
   const resultNotice = useResultNotice(state);
+  useAnnouncement(resultNotice?.message);
 
   if (state.status === 'running') {
     return <ExportProgressFooter progress={state} onCancel={onCancel} />;

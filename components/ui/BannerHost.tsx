@@ -1,21 +1,9 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  Notifier,
-  type NotifierProps,
-  NotifierRoot,
-} from 'react-native-notifier';
+import {Notifier, NotifierRoot} from 'react-native-notifier';
 import {useStore} from 'zustand';
 
 import {currentBanner} from './showBanner';
-
-/** Starts empty. The default banner uses React Native's deprecated `SafeAreaView`. */
-class EmptyNotifierRoot extends NotifierRoot {
-  constructor(props: NotifierProps) {
-    super(props);
-    this.state = {...this.state, Component: () => null};
-  }
-}
 
 /** Draws the banners of `showBanner`. */
 export function BannerHost() {
@@ -31,7 +19,7 @@ export function BannerHost() {
   return (
     // The idle notifier keeps a button off screen, which a screen reader would reach.
     <View aria-hidden={isIdle} style={[StyleSheet.absoluteFill, styles.host]}>
-      <EmptyNotifierRoot />
+      <NotifierRoot />
     </View>
   );
 }

@@ -2,8 +2,10 @@ import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
 /** Has the screen reader speak `text` and each change of it. iOS ignores `aria-live`. */
-export function useAnnouncement(text: string) {
+export function useAnnouncement(text: string | undefined) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
+    if (text !== undefined) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
   }, [text]);
 }

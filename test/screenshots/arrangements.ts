@@ -51,6 +51,13 @@ export function addNewUser(state: MemoryState) {
   });
 }
 
+export function moveWeldsToOneSpot(state: MemoryState) {
+  for (const weld of state.welds) {
+    weld.lat = 48.5216;
+    weld.lng = 9.0576;
+  }
+}
+
 export function lengthenTexts(state: MemoryState) {
   const project = getBusyProject(state);
   project.name = LONG_PROJECT.name;

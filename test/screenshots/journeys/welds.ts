@@ -1,3 +1,4 @@
+import {moveWeldsToOneSpot} from '../arrangements';
 import {BUSY_PROJECT} from '../DemoPhone';
 import type {Journey} from '../journey';
 
@@ -38,6 +39,17 @@ export const weldJourneys: Record<string, Journey> = {
         await phone.waitForKey('statistics.okRate');
       },
       'weld-list': phone => phone.pressRow('Marta Nowak'),
+    },
+  },
+  'welds on one spot': {
+    arrange: moveWeldsToOneSpot,
+    scenes: {
+      'map-spot': async phone => {
+        await phone.openProject(BUSY_PROJECT);
+        await phone.selectTab('projects.tabs.map');
+        await phone.app.locator('.leaflet-marker-icon button').first().click();
+        await phone.waitForKey('map.spotTitle');
+      },
     },
   },
   'components and map': {
