@@ -9,6 +9,8 @@ const hasIosFirebaseFile = fs.existsSync(
 );
 
 module.exports = {
+  // The CLI's own pod installation needs Bundler; run `pod install` instead.
+  project: {ios: {automaticPodsInstallation: false}},
   dependencies: {
     // iOS scans with AVFoundation and does not need ML Kit.
     'react-native-vision-camera-barcode-scanner': UNLINKED_ON_IOS,
