@@ -2,7 +2,7 @@ export const components = {
   component: 'Bauteil',
   count_one: '{{count, number}} Bauteil',
   count_other: '{{count, number}} Bauteile',
-  search: 'Barcode, Typ oder Charge',
+  search: 'Barcode, Typ, Charge',
   clearSearch: 'Suche löschen',
   scan: 'Etikett scannen',
   scanHint:

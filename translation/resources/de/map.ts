@@ -23,7 +23,7 @@ export const map = {
   withoutPosition_one: '{{count, number}} Schweißung ohne Position',
   withoutPosition_other: '{{count, number}} Schweißungen ohne Position',
   withoutPositionTitle: 'Ohne Position',
-  spotTitle: 'Schweißungen an dieser Stelle',
+  spotTitle: 'An dieser Stelle',
   emptyTitle: 'Die Karte ist noch leer',
   emptyMessage: 'Jede Schweißung mit Position erscheint hier als Markierung.',
   unavailableTitle: 'Die Karte ist nicht verfügbar',

@@ -22,7 +22,7 @@ export const map = {
   withoutPosition_one: '{{count, number}} weld has no position',
   withoutPosition_other: '{{count, number}} welds have no position',
   withoutPositionTitle: 'Without position',
-  spotTitle: 'Welds at this spot',
+  spotTitle: 'At this spot',
   emptyTitle: 'Nothing on the map yet',
   emptyMessage: 'Each weld with a position appears here as a pin.',
   unavailableTitle: 'The map is not available',

@@ -28,7 +28,7 @@ export const map = {
   withoutPosition_many: '{{count, number}} de soldaduras sin posición',
   withoutPosition_other: '{{count, number}} soldaduras sin posición',
   withoutPositionTitle: 'Sin posición',
-  spotTitle: 'Soldaduras en este punto',
+  spotTitle: 'En este punto',
   emptyTitle: 'El mapa aún está vacío',
   emptyMessage: 'Cada soldadura con posición aparece aquí como un marcador.',
   unavailableTitle: 'El mapa no está disponible',

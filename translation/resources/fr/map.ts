@@ -28,7 +28,7 @@ export const map = {
   withoutPosition_many: '{{count, number}} de soudures sans position',
   withoutPosition_other: '{{count, number}} soudures sans position',
   withoutPositionTitle: 'Sans position',
-  spotTitle: 'Soudures à cet endroit',
+  spotTitle: 'À cet endroit',
   emptyTitle: 'La carte est encore vide',
   emptyMessage:
     'Chaque soudure avec une position apparaît ici sous forme de repère.',

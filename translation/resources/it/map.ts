@@ -28,7 +28,7 @@ export const map = {
   withoutPosition_many: '{{count, number}} di saldature senza posizione',
   withoutPosition_other: '{{count, number}} saldature senza posizione',
   withoutPositionTitle: 'Senza posizione',
-  spotTitle: 'Saldature in questo punto',
+  spotTitle: 'In questo punto',
   emptyTitle: 'La mappa è ancora vuota',
   emptyMessage: 'Ogni saldatura con posizione compare qui come segnaposto.',
   unavailableTitle: 'La mappa non è disponibile',

@@ -27,7 +27,7 @@ export const map = {
   withoutPosition_one: '{{count, number}} las zonder positie',
   withoutPosition_other: '{{count, number}} lassen zonder positie',
   withoutPositionTitle: 'Zonder positie',
-  spotTitle: 'Lassen op deze plek',
+  spotTitle: 'Op deze plek',
   emptyTitle: 'De kaart is nog leeg',
   emptyMessage: 'Elke las met een positie verschijnt hier als markering.',
   unavailableTitle: 'De kaart is niet beschikbaar',
